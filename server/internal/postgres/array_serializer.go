@@ -1,0 +1,35 @@
+package postgres
+
+import (
+	"context"
+	"fmt"
+	"reflect"
+
+	"github.com/lib/pq"
+	"gorm.io/gorm/schema"
+)
+
+func init() {
+	schema.RegisterSerializer("array", arraySerializer{})
+}
+
+// arraySerializer stores a []string field tagged serializer:array as a PostgreSQL array.
+type arraySerializer struct{}
+
+func (arraySerializer) Scan(ctx context.Context, field *schema.Field, row reflect.Value, databaseValue any) error {
+	var values pq.StringArray
+	if err := values.Scan(databaseValue); err != nil {
+		return err
+	}
+	field.ReflectValueOf(ctx, row).Set(reflect.ValueOf([]string(values)))
+	return nil
+}
+
+func (arraySerializer) Value(_ context.Context, field *schema.Field, _ reflect.Value, fieldValue any) (any, error) {
+	values, ok := fieldValue.([]string)
+	if !ok {
+		return nil, fmt.Errorf("field %s has type %T, expected []string", field.Name, fieldValue)
+	}
+	// Appending to an empty array stores a nil slice as {} and not as NULL.
+	return append(pq.StringArray{}, values...).Value()
+}

@@ -1,0 +1,79 @@
+package postgres
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"foyer/server/internal/record"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// insertBatchSize keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
+const insertBatchSize = 1000
+
+var (
+	// lockForUpdate does not block the foreign key checks of other transactions.
+	lockForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+	lockForShare  = clause.Locking{Strength: clause.LockingStrengthShare}
+
+	likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+)
+
+// getRow returns the row of Row's table that matches condition.
+func getRow[Row any](ctx context.Context, database *Database, condition string, args ...any) (Row, error) {
+	var row Row
+	err := database.runQuery(ctx, func(db *gorm.DB) error { return db.Where(condition, args...).Take(&row).Error })
+	return row, err
+}
+
+func getRowByOrigin[Row any](ctx context.Context, database *Database, origin record.Origin) (Row, error) {
+	return getRow[Row](ctx, database, "created_by = ? AND idempotency_key = ?", origin.CreatedBy, origin.IdempotencyKey)
+}
+
+// listRows returns the rows of the query that buildQuery returns.
+func listRows[Row any](ctx context.Context, database *Database, buildQuery func(db *gorm.DB) *gorm.DB) ([]Row, error) {
+	var rows []Row
+	err := database.runQuery(ctx, func(db *gorm.DB) error { return buildQuery(db).Find(&rows).Error })
+	return rows, err
+}
+
+// lockRow returns the row with that ID, locked until the transaction ends.
+func lockRow[Row any](tx *gorm.DB, lock clause.Locking, id string) (Row, error) {
+	var row Row
+	err := tx.Clauses(lock).Where("id = ?", id).Take(&row).Error
+	return row, err
+}
+
+// insertRows inserts any number of rows, including none.
+func insertRows[Row any](tx *gorm.DB, rows ...Row) error {
+	for batch := range slices.Chunk(rows, insertBatchSize) {
+		if err := tx.Create(&batch).Error; err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// filterByTerms selects the rows whose search_text contains every term literally.
+func filterByTerms(db *gorm.DB, terms []string) *gorm.DB {
+	for _, term := range terms {
+		db = db.Where("search_text LIKE ?", "%"+likeEscaper.Replace(term)+"%")
+	}
+	return db
+}
+
+// acquireLock takes an advisory lock that lasts until the transaction ends.
+func acquireLock(tx *gorm.DB, name string) error {
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error
+}
+
+// requireAffectedRow returns noRowErr if the statement succeeded without affecting a row.
+func requireAffectedRow(result *gorm.DB, noRowErr error) error {
+	if result.Error == nil && result.RowsAffected == 0 {
+		return noRowErr
+	}
+	return result.Error
+}
