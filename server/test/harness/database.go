@@ -1,0 +1,85 @@
+// Package harness starts isolated servers for tests and calls their API.
+package harness
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"os"
+	"testing"
+
+	"foyer/server/dev/devdatabase"
+	"foyer/server/dev/devsettings"
+	"foyer/server/internal/postgres"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+)
+
+// templateDatabase is migrated once per test binary, and each test gets a copy.
+var templateDatabase devdatabase.Database
+
+// RunTests is the body of TestMain in a package that uses PostgreSQL.
+func RunTests(m *testing.M) {
+	if err := runWithTemplate(m); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+// CreateMigratedDatabase returns a migrated database that is dropped when the test ends.
+func CreateMigratedDatabase(t testing.TB) devdatabase.Database {
+	t.Helper()
+	database := reserveDatabase(t)
+	require.NoError(t, database.CreateFrom(t.Context(), templateDatabase))
+	return database
+}
+
+// CreateEmptyDatabase returns a database without tables that is dropped when the test ends.
+func CreateEmptyDatabase(t testing.TB) devdatabase.Database {
+	t.Helper()
+	database := reserveDatabase(t)
+	_, err := database.Create(t.Context())
+	require.NoError(t, err)
+	return database
+}
+
+// ConnectDatabase returns a connection as the owner that is closed when the test ends.
+func ConnectDatabase(t testing.TB, database devdatabase.Database) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), database.GetURL())
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = connection.Close(context.Background()) })
+	return connection
+}
+
+func reserveDatabase(t testing.TB) devdatabase.Database {
+	database := templateDatabase.DeriveTemporary()
+	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background())) })
+	return database
+}
+
+func runWithTemplate(m *testing.M) (err error) {
+	ctx := context.Background()
+	if err := devsettings.LoadEnvironment(); err != nil {
+		return err
+	}
+	configured, err := devdatabase.Parse(os.Getenv("DATABASE_URL"))
+	if err != nil {
+		return err
+	}
+	templateDatabase = configured.DeriveTemporary()
+	if _, err := templateDatabase.Create(ctx); err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, templateDatabase.Drop(ctx)) }()
+	database, err := postgres.Open(ctx, templateDatabase.GetURL())
+	if err != nil {
+		return err
+	}
+	if err := errors.Join(database.Migrate(ctx), database.Close()); err != nil {
+		return err
+	}
+	m.Run()
+	return nil
+}
