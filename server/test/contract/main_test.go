@@ -13,6 +13,11 @@ func TestMain(m *testing.M) {
 
 // startOffice marks the test as parallel and starts a server with an HR user and an employee.
 func startOffice(t *testing.T) harness.Office {
+	return startOfficeWith(t, harness.Options{})
+}
+
+// startOfficeWith is startOffice with options.
+func startOfficeWith(t *testing.T, options harness.Options) harness.Office {
 	t.Parallel()
-	return harness.StartServer(t, harness.Options{}).CreateOffice()
+	return harness.StartServer(t, options).CreateOffice()
 }
