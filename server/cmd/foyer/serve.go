@@ -28,6 +28,9 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	if err := settings.Mail.CheckComplete(); err != nil {
+		return err
+	}
 	return app.WithProductionDependencies(ctx, settings, logger, func(dependencies app.Dependencies) error {
 		server, err := app.New(dependencies)
 		if err != nil {

@@ -1,4 +1,5 @@
 // Command devserver is the real server with development settings, a seeded database and a settable clock.
+// It queues mail in the process if REDIS_URL is empty, and sends none if SMTP_URL is empty.
 package main
 
 import (
@@ -17,6 +18,7 @@ import (
 
 	"foyer/server/dev/devclock"
 	"foyer/server/dev/devdatabase"
+	"foyer/server/dev/devqueue"
 	"foyer/server/dev/devsettings"
 	"foyer/server/dev/seed"
 	"foyer/server/internal/app"
@@ -79,6 +81,9 @@ func seedAndServe(ctx context.Context, dependencies app.Dependencies, settings c
 	clock := devclock.New()
 	dependencies.Clock.Source = clock
 	dependencies.BcryptCost = bcrypt.MinCost
+	if dependencies.MailQueue == nil {
+		dependencies.MailQueue = devqueue.New()
+	}
 	isClockSettable := !opts.startTime.IsZero()
 	if isClockSettable {
 		clock.SetTime(opts.startTime)

@@ -5,18 +5,15 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
-	"time"
 
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
 	"foyer/server/internal/events"
 	"foyer/server/internal/httpapi"
-	"foyer/server/internal/jobs"
+	"foyer/server/internal/mail"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/report"
 	"foyer/server/internal/visit"
-
-	"github.com/go-co-op/gocron/v2"
 )
 
 // Repositories is the storage that the services need.
@@ -30,6 +27,8 @@ type Repositories struct {
 	Rooms         booking.RoomRepository
 	Bookings      booking.Repository
 	Reports       report.Repository
+	// Mail is nil for storage that keeps no outbox.
+	Mail mail.Repository
 }
 
 // Dependencies is everything that differs between production, development and tests.
@@ -43,6 +42,9 @@ type Dependencies struct {
 	JWTSecret      string
 	BcryptCost     int
 	TrustedProxies []*net.IPNet
+	// Mail is off unless both MailQueue and MailSender are set.
+	MailQueue  mail.Queue
+	MailSender *mail.Sender
 }
 
 // App is an assembled server.
@@ -50,6 +52,7 @@ type App struct {
 	Accounts *account.Service
 	Visits   *visit.Service
 	Bookings *booking.Service
+	Mail     *mail.Service
 	Handler  http.Handler
 
 	dependencies Dependencies
@@ -79,6 +82,15 @@ func New(dependencies Dependencies) (*App, error) {
 		Users:    dependencies.Users,
 		Clock:    dependencies.Clock,
 	}
+	mailer := &mail.Service{
+		Repository: dependencies.Mail,
+		Accounts:   accounts,
+		Visits:     visits,
+		Queue:      dependencies.MailQueue,
+		Sender:     dependencies.MailSender,
+		Clock:      dependencies.Clock,
+		Logger:     dependencies.Logger,
+	}
 	router, err := httpapi.NewRouter(&httpapi.Server{
 		Accounts:       accounts,
 		Visits:         visits,
@@ -88,16 +100,10 @@ func New(dependencies Dependencies) (*App, error) {
 		Clock:          dependencies.Clock,
 		Logger:         dependencies.Logger,
 		TrustedProxies: dependencies.TrustedProxies,
+		IsMailEnabled:  mailer.IsEnabled(),
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &App{Accounts: accounts, Visits: visits, Bookings: bookings, Handler: router, dependencies: dependencies}, nil
-}
-
-func (a *App) listJobs() []jobs.Job {
-	return []jobs.Job{
-		{Name: "delete unused uploads", Schedule: gocron.DurationJob(time.Hour), Run: a.Visits.DeleteUnusedUploads},
-		{Name: "delete expired sessions", Schedule: gocron.DurationJob(time.Hour), Run: a.Accounts.DeleteExpired},
-	}
+	return &App{Accounts: accounts, Visits: visits, Bookings: bookings, Mail: mailer, Handler: router, dependencies: dependencies}, nil
 }

@@ -8,6 +8,8 @@ import (
 	"foyer/server/internal/config"
 	"foyer/server/internal/events"
 	"foyer/server/internal/filestore"
+	"foyer/server/internal/jobs"
+	"foyer/server/internal/mail"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/postgres"
 
@@ -29,6 +31,7 @@ func NewPostgresRepositories(database *postgres.Database) Repositories {
 		Rooms:         postgres.RoomRepository{Database: database},
 		Bookings:      postgres.BookingRepository{Database: database},
 		Reports:       postgres.ReportRepository{Database: database},
+		Mail:          postgres.MailRepository{Database: database},
 	}
 }
 
@@ -56,7 +59,7 @@ func WithProductionDependencies(ctx context.Context, settings config.Server, log
 	}
 	defer files.Close()
 
-	return run(Dependencies{
+	dependencies := Dependencies{
 		Repositories:   NewPostgresRepositories(database),
 		Files:          files,
 		Broker:         broker,
@@ -65,5 +68,19 @@ func WithProductionDependencies(ctx context.Context, settings config.Server, log
 		JWTSecret:      settings.JWTSecret,
 		BcryptCost:     ProductionBcryptCost,
 		TrustedProxies: settings.TrustedProxies,
-	})
+	}
+	if settings.Mail.SMTPURL != "" {
+		if dependencies.MailSender, err = mail.NewSender(settings.Mail.SMTPURL, settings.Mail.From); err != nil {
+			return err
+		}
+	}
+	if settings.Mail.RedisURL != "" {
+		queue, err := jobs.NewRedisQueue(settings.Mail.RedisURL, logger)
+		if err != nil {
+			return err
+		}
+		defer queue.Close()
+		dependencies.MailQueue = queue
+	}
+	return run(dependencies)
 }

@@ -18,8 +18,8 @@ const (
 	shutdownTimeout   = 20 * time.Second
 )
 
-// Serve answers requests on listener and runs the jobs. When ctx ends, it closes the event streams
-// and waits for the requests in progress.
+// Serve answers requests on listener and runs the jobs and the mail worker. When ctx ends, it closes
+// the event streams and waits for the requests in progress.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{Handler: a.Handler, ReadHeaderTimeout: readHeaderTimeout, IdleTimeout: idleTimeout}
 	server.RegisterOnShutdown(a.dependencies.Broker.Close)
@@ -35,6 +35,9 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error {
 		return jobs.RunScheduler(ctx, a.listJobs(), a.dependencies.Clock, a.dependencies.Logger)
 	})
+	if a.Mail.IsEnabled() {
+		group.Go(func() error { return a.Mail.Queue.RunWorker(ctx, a.Mail.SendPending) })
+	}
 	group.Go(func() error {
 		<-ctx.Done()
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)

@@ -25,6 +25,7 @@ type Server struct {
 	ListenAddress      string   `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	UploadDirectory    string   `env:"UPLOAD_DIRECTORY" envDefault:"uploads"`
 	TrustedProxyRanges []string `env:"TRUSTED_PROXIES"`
+	Mail               Mail
 
 	// Location and TrustedProxies are the parsed OfficeTimeZone and TrustedProxyRanges.
 	Location       *time.Location `env:"-"`

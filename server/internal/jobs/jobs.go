@@ -1,4 +1,4 @@
-// Package jobs runs scheduled work in the server process.
+// Package jobs runs scheduled and queued work in the server process.
 package jobs
 
 import (
@@ -34,6 +34,8 @@ func RunScheduler(ctx context.Context, jobs []Job, clock officetime.Clock, logge
 		_, err := scheduler.NewJob(job.Schedule, task,
 			gocron.WithName(job.Name),
 			gocron.WithSingletonMode(gocron.LimitModeReschedule),
+			// Otherwise a clock that is set back delays the next run by the same amount.
+			gocron.WithIntervalFromCompletion(),
 			gocron.WithStartAt(gocron.WithStartImmediately()),
 		)
 		if err != nil {

@@ -6,6 +6,7 @@ import (
 
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
+	"foyer/server/internal/mail"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/visit"
 	"foyer/server/migrations"
@@ -19,7 +20,7 @@ var models = []any{
 	&booking.Room{}, &booking.Booking{}, &booking.Guest{},
 	&visit.Visitor{}, &visit.Visit{}, &visit.ClockOutEdit{}, &visit.Purpose{}, &visit.Notice{}, &visit.Upload{},
 	&visitTotal{}, &dailyVisitCount{},
-	&outbox.Message{},
+	&outbox.Message{}, &mail.Delivery{}, &mail.Invitation{}, &mailDigest{},
 }
 
 // Migrate applies AutoMigrate and then the SQL migrations. Concurrent calls run one after another.
