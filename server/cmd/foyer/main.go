@@ -17,7 +17,7 @@ func main() {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand(), newImportUsersCommand())
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := root.ExecuteContext(ctx)

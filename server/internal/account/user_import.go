@@ -32,6 +32,10 @@ type ImportRow struct {
 	Status ImportStatus
 }
 
+func (r ImportRow) hasValidEmail() bool {
+	return lo.NoneBy(r.Errors, func(fieldErr apperror.FieldError) bool { return fieldErr.Field == "email" })
+}
+
 // ImportResult is the preview of an import, and its outcome if Applied is true.
 type ImportResult struct {
 	Rows    []ImportRow
@@ -43,11 +47,17 @@ func (r ImportResult) CountRows(status ImportStatus) int {
 	return lo.CountBy(r.Rows, func(row ImportRow) bool { return row.Status == status })
 }
 
+// ListPreviewRows returns the rows that are new, changed or invalid.
+func (r ImportResult) ListPreviewRows() []ImportRow {
+	return lo.Filter(r.Rows, func(row ImportRow, _ int) bool { return row.Status != ImportUnchanged })
+}
+
 // ImportUsers writes all rows, or none if dryRun is set or a row is invalid. It changes no password
 // and reactivates no user.
 func (s *Service) ImportUsers(ctx context.Context, rows []ImportRow, dryRun bool) (ImportResult, error) {
 	var result ImportResult
-	emails := lo.Map(rows, func(row ImportRow, _ int) string { return NormalizeEmail(row.Email) })
+	// An invalid email can hold bytes that PostgreSQL rejects in a query.
+	emails := lo.FilterMap(rows, func(row ImportRow, _ int) (string, bool) { return NormalizeEmail(row.Email), row.hasValidEmail() })
 	err := s.Users.ChangeUsers(ctx, emails, func(existing []User, activeHRCount int) (UserChanges, error) {
 		var changes UserChanges
 		usersByEmail := lo.KeyBy(existing, func(user User) string { return user.Email })

@@ -9,7 +9,6 @@ import (
 	"foyer/server/internal/userimport"
 
 	"github.com/labstack/echo/v4"
-	"github.com/samber/lo"
 )
 
 func (s *Server) importUsers(c echo.Context) error {
@@ -31,14 +30,13 @@ func (s *Server) importUsers(c echo.Context) error {
 	if err != nil {
 		return err
 	}
-	listedRows := lo.Filter(result.Rows, func(row account.ImportRow, _ int) bool { return row.Status != account.ImportUnchanged })
 	return c.JSON(http.StatusOK, api.ImportResult{
 		Applied:        result.Applied,
 		NewCount:       result.CountRows(account.ImportNew),
 		ChangedCount:   result.CountRows(account.ImportChanged),
 		UnchangedCount: result.CountRows(account.ImportUnchanged),
 		InvalidCount:   result.CountRows(account.ImportInvalid),
-		Rows:           convertItems(listedRows, toImportRowJSON),
+		Rows:           convertItems(result.ListPreviewRows(), toImportRowJSON),
 	})
 }
 
