@@ -67,20 +67,43 @@ func (d Database) CreateFrom(ctx context.Context, template Database) error {
 
 // Drop closes the database's connections and drops it.
 func (d Database) Drop(ctx context.Context) error {
-	return d.executeStatement(ctx, "DROP DATABASE IF EXISTS "+d.quoteName()+" WITH (FORCE)")
+	// WITH (FORCE) fails for a non-superuser while autovacuum is connected.
+	if err := d.TerminateConnections(ctx); err != nil {
+		return err
+	}
+	return d.executeStatement(ctx, "DROP DATABASE IF EXISTS "+d.quoteName())
+}
+
+// TerminateConnections ends the connections that the URL's user has to the database.
+func (d Database) TerminateConnections(ctx context.Context) error {
+	return d.executeStatement(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = session_user", d.GetName())
+}
+
+// SetAllowConnections makes PostgreSQL accept or refuse new connections to the database.
+func (d Database) SetAllowConnections(ctx context.Context, isAllowed bool) error {
+	return d.executeStatement(ctx, fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", d.quoteName(), isAllowed))
+}
+
+// ConnectMaintenance connects to the maintenance database of the same server.
+func (d Database) ConnectMaintenance(ctx context.Context) (*pgx.Conn, error) {
+	connection, err := pgx.Connect(ctx, d.WithName(maintenanceDatabase).GetURL())
+	if err != nil {
+		return nil, fmt.Errorf("cannot connect to PostgreSQL; start it, or set DATABASE_URL to its address: %w", err)
+	}
+	return connection, nil
 }
 
 func (d Database) quoteName() string {
 	return pgx.Identifier{d.GetName()}.Sanitize()
 }
 
-func (d Database) executeStatement(ctx context.Context, statement string) error {
-	connection, err := pgx.Connect(ctx, d.WithName(maintenanceDatabase).GetURL())
+func (d Database) executeStatement(ctx context.Context, statement string, args ...any) error {
+	connection, err := d.ConnectMaintenance(ctx)
 	if err != nil {
-		return fmt.Errorf("cannot connect to PostgreSQL; start it, or set DATABASE_URL to its address: %w", err)
+		return err
 	}
 	defer connection.Close(ctx)
-	if _, err := connection.Exec(ctx, statement); err != nil {
+	if _, err := connection.Exec(ctx, statement, args...); err != nil {
 		return fmt.Errorf("%s as the user of DATABASE_URL: %w", statement, err)
 	}
 	return nil

@@ -75,11 +75,17 @@ func (c Client) Patch(path string, body any) Response {
 // PostFile sends content as the multipart field "file".
 func (c Client) PostFile(path string, content []byte) Response {
 	c.T.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
+	body, contentType := EncodeFileForm(content)
+	return c.WithHeader("Content-Type", contentType).SendRequest(http.MethodPost, path, bytes.NewReader(body))
+}
+
+// EncodeFileForm returns a multipart form whose field "file" is content.
+func EncodeFileForm(content []byte) (body []byte, contentType string) {
+	var buffer bytes.Buffer
+	form := multipart.NewWriter(&buffer)
 	lo.Must(lo.Must(form.CreateFormFile("file", "upload")).Write(content))
 	lo.Must0(form.Close())
-	return c.WithHeader("Content-Type", form.FormDataContentType()).SendRequest(http.MethodPost, path, &body)
+	return buffer.Bytes(), form.FormDataContentType()
 }
 
 // SendJSON sends body as JSON, or no body if it is nil.
@@ -94,18 +100,32 @@ func (c Client) SendJSON(method, path string, body any) Response {
 // SendRequest sends a request with the client's headers.
 func (c Client) SendRequest(method, path string, body io.Reader) Response {
 	c.T.Helper()
-	request, err := http.NewRequestWithContext(c.T.Context(), method, c.BaseURL+path, body)
+	response, err := c.TryRequest(method, path, body)
 	require.NoError(c.T, err)
+	return response
+}
+
+// TryRequest is SendRequest for a test that expects network errors.
+func (c Client) TryRequest(method, path string, body io.Reader) (Response, error) {
+	c.T.Helper()
+	request, err := http.NewRequestWithContext(c.T.Context(), method, c.BaseURL+path, body)
+	if err != nil {
+		return Response{}, err
+	}
 	maps.Copy(request.Header, c.Header)
 	httpResponse, err := c.HTTP.Do(request)
-	require.NoError(c.T, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer httpResponse.Body.Close()
 	content, err := io.ReadAll(httpResponse.Body)
-	require.NoError(c.T, err)
+	if err != nil {
+		return Response{}, err
+	}
 
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: content, t: c.T}
 	response.assertMatchesContract(request)
-	return response
+	return response, nil
 }
 
 // RequireStatus stops the test unless the response has the expected status.

@@ -21,9 +21,18 @@ var templateDatabase devdatabase.Database
 
 // RunTests is the body of TestMain in a package that uses PostgreSQL.
 func RunTests(m *testing.M) {
-	if err := runWithTemplate(m); err != nil {
+	RunSuite(m.Run)
+}
+
+// RunSuite is RunTests for a TestMain that does more than call m.Run once. runTests returns the exit code.
+func RunSuite(runTests func() int) {
+	exitCode := 0
+	if err := runWithTemplate(func() { exitCode = runTests() }); err != nil {
 		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
+		exitCode = 1
+	}
+	if exitCode != 0 {
+		os.Exit(exitCode)
 	}
 }
 
@@ -53,13 +62,24 @@ func ConnectDatabase(t testing.TB, database devdatabase.Database) *pgx.Conn {
 	return connection
 }
 
+// QueryStrings returns the values of a query with one text column.
+func QueryStrings(t testing.TB, connection *pgx.Conn, query string, args ...any) []string {
+	t.Helper()
+	rows, err := connection.Query(t.Context(), query, args...)
+	require.NoError(t, err)
+	values, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	require.NoError(t, err)
+	return values
+}
+
 func reserveDatabase(t testing.TB) devdatabase.Database {
+	acquireDatabasePermit(t)
 	database := templateDatabase.DeriveTemporary()
 	t.Cleanup(func() { require.NoError(t, database.Drop(context.Background())) })
 	return database
 }
 
-func runWithTemplate(m *testing.M) (err error) {
+func runWithTemplate(run func()) (err error) {
 	ctx := context.Background()
 	if err := devsettings.LoadEnvironment(); err != nil {
 		return err
@@ -80,6 +100,6 @@ func runWithTemplate(m *testing.M) (err error) {
 	if err := errors.Join(database.Migrate(ctx), database.Close()); err != nil {
 		return err
 	}
-	m.Run()
+	run()
 	return nil
 }

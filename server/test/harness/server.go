@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"foyer/server/dev/devdatabase"
+	"foyer/server/dev/fakeapi/memory"
 	"foyer/server/internal/app"
 	"foyer/server/internal/config"
 
@@ -26,8 +27,20 @@ const Today = "2027-07-06"
 // DefaultStartTime is 09:00 in Europe/Berlin, an hour before the first slot.
 var DefaultStartTime = time.Date(2027, 7, 6, 7, 0, 0, 0, time.UTC)
 
-// Options adjusts a test server. The zero value is an office in Europe/Berlin at DefaultStartTime.
+// Backend is the storage of a test server.
+type Backend string
+
+// Backends.
+const (
+	PostgresBackend Backend = "postgres"
+	// MemoryBackend is the storage of dev/fakeapi.
+	MemoryBackend Backend = "memory"
+)
+
+// Options adjusts a test server. The zero value is an office in Europe/Berlin at DefaultStartTime,
+// on PostgresBackend.
 type Options struct {
+	Backend   Backend
 	TimeZone  string
 	StartTime time.Time
 	// Database, if set, makes the server another instance on an existing database.
@@ -49,7 +62,7 @@ type Server struct {
 	httpClient *http.Client
 }
 
-// StartServer starts the real server on PostgreSQL and stops it when the test ends.
+// StartServer starts a server and stops it when the test ends.
 func StartServer(t testing.TB, options Options) *Server {
 	t.Helper()
 	server := &Server{
@@ -59,10 +72,15 @@ func StartServer(t testing.TB, options Options) *Server {
 		logPath:         filepath.Join(t.TempDir(), "server.log"),
 		httpClient:      &http.Client{Transport: &http.Transport{}},
 	}
-	if options.Database == nil {
-		options.Database = new(CreateMigratedDatabase(t))
+	withDependencies := app.WithProductionDependencies
+	switch {
+	case options.Backend == MemoryBackend:
+		withDependencies = memory.WithDependencies
+	case options.Database != nil:
+		server.Database = *options.Database
+	default:
+		server.Database = CreateMigratedDatabase(t)
 	}
-	server.Database = *options.Database
 	location, err := time.LoadLocation(cmp.Or(options.TimeZone, "Europe/Berlin"))
 	require.NoError(t, err)
 	logFile, err := os.Create(server.logPath)
@@ -81,7 +99,7 @@ func StartServer(t testing.TB, options Options) *Server {
 	started, stopped := make(chan struct{}), make(chan error, 1)
 	go func() {
 		logger := slog.New(slog.NewJSONHandler(logFile, nil))
-		stopped <- app.WithProductionDependencies(ctx, settings, logger, func(dependencies app.Dependencies) (err error) {
+		stopped <- withDependencies(ctx, settings, logger, func(dependencies app.Dependencies) (err error) {
 			dependencies.Clock.Source, dependencies.BcryptCost = server.Clock, bcrypt.MinCost
 			if options.AdjustDependencies != nil {
 				options.AdjustDependencies(&dependencies)
