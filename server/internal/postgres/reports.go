@@ -1,12 +1,15 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
+	"slices"
 
 	"foyer/server/internal/report"
 	"foyer/server/internal/visit"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 )
 
@@ -19,31 +22,55 @@ func (r ReportRepository) ListDayCounts(ctx context.Context, dates report.DateRa
 	})
 }
 
+// visitGroup counts the visits that share a purpose, a department and an hour of arrival.
+type visitGroup struct {
+	Purpose    string
+	Department string
+	Hour       int
+	Count      int
+}
+
 func (r ReportRepository) GetVisitStatistics(ctx context.Context, query visit.Query, timeZone string) (report.VisitStatistics, error) {
 	var statistics report.VisitStatistics
 	err := r.runTransactionAt(ctx, sql.LevelRepeatableRead, func(tx *gorm.DB) error {
+		// AT TIME ZONE would read a zone such as CET as an abbreviation, without daylight saving time.
+		if err := tx.Exec("SELECT set_config('TimeZone', ?, true)", timeZone).Error; err != nil {
+			return err
+		}
+		var groups []visitGroup
 		visits := filterVisits(tx.Table("visits"), query).Session(&gorm.Session{})
-		err := visits.Select("COALESCE((SELECT label FROM purposes WHERE id = purpose_id), ?) AS label, count(*)", visit.OtherPurpose).
-			Group("purpose_id").Order("count DESC, label").Scan(&statistics.ByPurpose).Error
+		err := visits.Select(`
+			COALESCE((SELECT label FROM purposes WHERE id = purpose_id), ?) AS purpose,
+			department, date_part('hour', clock_in)::int AS hour, count(*)`, visit.OtherPurpose).
+			Group("purpose_id, department, hour").Scan(&groups).Error
 		if err != nil {
 			return err
 		}
-		err = visits.Select("department AS label, count(*)").Group("department").Order("count DESC, label").Scan(&statistics.ByDepartment).Error
-		if err != nil {
-			return err
-		}
-		var hourCounts []struct{ Hour, Count int }
-		err = visits.Select("date_part('hour', clock_in AT TIME ZONE ?)::int AS hour, count(*)", timeZone).Group("hour").Scan(&hourCounts).Error
-		if err != nil {
-			return err
-		}
-		for _, row := range hourCounts {
-			statistics.ByHour[row.Hour] = row.Count
-		}
+		statistics = sumVisitGroups(groups)
 		return visits.Select("percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', clock_out - clock_in)) / 60").
 			Row().Scan(&statistics.MedianDurationMinutes)
 	})
 	return statistics, err
+}
+
+func sumVisitGroups(groups []visitGroup) report.VisitStatistics {
+	var countsByHour [24]int
+	countsByPurpose, countsByDepartment := map[string]int{}, map[string]int{}
+	for _, group := range groups {
+		countsByHour[group.Hour] += group.Count
+		countsByPurpose[group.Purpose] += group.Count
+		countsByDepartment[group.Department] += group.Count
+	}
+	return report.VisitStatistics{ByPurpose: rankLabels(countsByPurpose), ByDepartment: rankLabels(countsByDepartment), ByHour: countsByHour}
+}
+
+// rankLabels orders by count, descending, and then by label.
+func rankLabels(countsByLabel map[string]int) []report.LabelCount {
+	ranked := lo.MapToSlice(countsByLabel, func(label string, count int) report.LabelCount { return report.LabelCount{Label: label, Count: count} })
+	slices.SortFunc(ranked, func(a, b report.LabelCount) int {
+		return cmp.Or(cmp.Compare(b.Count, a.Count), cmp.Compare(a.Label, b.Label))
+	})
+	return ranked
 }
 
 func (r ReportRepository) ListRoomUsage(ctx context.Context, dates report.DateRange) ([]report.RoomUsage, error) {

@@ -1,6 +1,8 @@
 package report
 
 import (
+	"archive/zip"
+	"compress/flate"
 	"context"
 	"fmt"
 	"io"
@@ -56,7 +58,7 @@ func writeWorkbook[Row any](
 	writeRow := func(row Row) error {
 		rowNumber++
 		for index, column := range columns {
-			cells[index] = excelize.Cell{StyleID: styleIDs[index], Value: column.getValue(row)}
+			cells[index] = buildCell(column.getValue(row), styleIDs[index])
 		}
 		return sheet.SetRow("A"+strconv.Itoa(rowNumber), cells)
 	}
@@ -66,7 +68,25 @@ func writeWorkbook[Row any](
 	if err := sheet.Flush(); err != nil {
 		return err
 	}
-	return workbook.Write(destination)
+	return writeArchive(workbook, destination)
+}
+
+// buildCell returns nil, which leaves the cell blank, for a missing value or empty text.
+func buildCell(value any, styleID int) any {
+	if value == nil || value == "" {
+		return nil
+	}
+	return excelize.Cell{StyleID: styleID, Value: value}
+}
+
+// writeArchive compresses workbook directly into destination. The default ZIP writer of excelize
+// would first build the whole file in memory.
+func writeArchive(workbook *excelize.File, destination io.Writer) error {
+	archive := zip.NewWriter(destination)
+	archive.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(entry, flate.BestSpeed)
+	})
+	return workbook.SetZipWriter(func(io.Writer) excelize.ZipWriter { return archive }).Write(io.Discard)
 }
 
 // startSheet writes the frozen header row and returns the style ID of each column.
