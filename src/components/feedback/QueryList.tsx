@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../themes';
+import { useContentPadding } from '../layout/Screen';
+import { QueryView, type QueryResult, type QueryViewProps } from './QueryView';
+import { useRefreshControl } from './useRefreshControl';
+
+interface ListQueryResult<Data> extends QueryResult<Data> {
+  originalArgs?: unknown;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface ListProps<Data, Item> {
+  query: ListQueryResult<Data>;
+  getItems(data: Data): Item[];
+  getItemKey(item: Item): string;
+  /** Rows of one type are recycled for each other. Needed when rows differ in layout. */
+  getItemType?(item: Item): string;
+  renderItem(item: Item): ReactNode;
+  emptyState: ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  itemGap?: number;
+}
+
+/** A virtualized list of a plain or paged query, with its states, pull to refresh and endless scrolling. */
+export function QueryList<Data, Item>({
+  skeleton,
+  keepsPreviousData,
+  ...listProps
+}: ListProps<Data, Item> & Omit<QueryViewProps<Data>, 'children' | 'query'>) {
+  const { query } = listProps;
+  return (
+    <QueryView
+      query={query}
+      skeleton={skeleton}
+      keepsPreviousData={keepsPreviousData}
+    >
+      {/* The key returns the list to its top when the filter changes. */}
+      {data => (
+        <List
+          key={JSON.stringify(query.originalArgs)}
+          data={data}
+          {...listProps}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function List<Data, Item>({
+  query,
+  data,
+  getItems,
+  getItemKey,
+  getItemType,
+  renderItem,
+  emptyState,
+  header,
+  itemGap = spacing.sm,
+}: ListProps<Data, Item> & { data: Data }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const items = useMemo(() => getItems(data), [data, getItems]);
+  const [isAtTop, setIsAtTop] = useState(true);
+  const requestNextPage = useNextPageRequest(query);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={({ item }) => (
+        <View style={{ paddingBottom: itemGap }}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.accentText}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+      contentContainerStyle={useContentPadding()}
+      keyboardShouldPersistTaps="handled"
+      // A row inserted above leaves the rows in view in place, except at the top, where it should appear.
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      refreshControl={useRefreshControl(query.refetch)}
+      onEndReached={requestNextPage}
+      onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) =>
+        setIsAtTop(nativeEvent.contentOffset.y <= 0)
+      }
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+}
+
+/** Returns a function that loads the next page, waiting first for a refetch in progress, which would swallow the request. */
+function useNextPageRequest({
+  isFetching,
+  hasNextPage,
+  fetchNextPage,
+}: ListQueryResult<unknown>) {
+  const [isRequested, setIsRequested] = useState(false);
+  useEffect(() => {
+    if (isRequested && !isFetching) {
+      setIsRequested(false);
+      if (hasNextPage) {
+        fetchNextPage?.();
+      }
+    }
+  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
+  return () => setIsRequested(true);
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: spacing.lg },
+});

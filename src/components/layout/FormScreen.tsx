@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FormSubmission } from '../../hooks/useFormSubmission';
+import { Button } from '../buttons/Button';
+import { ScreenHeader } from '../headers/ScreenHeader';
+import { DiscardChangesGuard } from '../modals/DiscardChangesGuard';
+import { FormScrollView } from './FormScrollView';
+import { Screen } from './Screen';
+
+interface FormScreenProps extends PropsWithChildren {
+  title: string;
+  submitLabel: string;
+  submission: FormSubmission;
+  headerActions?: ReactNode;
+}
+
+/** A form with its pinned submit button. Leaving it with unsaved changes asks first. */
+export function FormScreen({
+  title,
+  submitLabel,
+  submission,
+  headerActions,
+  children,
+}: FormScreenProps) {
+  return (
+    <Screen
+      header={<ScreenHeader title={title} actions={headerActions} />}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={submission.isSubmitting}
+          requiresConnection
+          onPress={submission.submitForm}
+        />
+      }
+    >
+      <FormScrollView rejectionCount={submission.rejectionCount}>
+        {children}
+      </FormScrollView>
+      <DiscardChangesGuard submission={submission} />
+    </Screen>
+  );
+}

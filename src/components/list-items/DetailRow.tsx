@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../themes';
+import { Touchable } from '../buttons/Touchable';
+import { Icon, type IconComponent } from '../icons/Icon';
+import { Text } from '../text/Text';
+
+interface DetailRowProps {
+  icon: IconComponent;
+  label: string;
+  value: string;
+  /** Makes the value a link. */
+  onPress?(): void;
+}
+
+/** A labelled value in a ListCard. */
+export function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
+  const content = (
+    <>
+      <Icon icon={icon} color="textSecondary" size={18} />
+      <View style={styles.texts}>
+        <Text color="textSecondary">{label}</Text>
+        <Text weight="medium" color={onPress ? 'accentText' : 'textPrimary'}>
+          {value}
+        </Text>
+      </View>
+    </>
+  );
+  const rowProps = { 'aria-label': `${label}: ${value}`, style: styles.row };
+  return onPress ? (
+    <Touchable radius="badge" onPress={onPress} {...rowProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" {...rowProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
+  // A value that does not fit beside its label wraps below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,40 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import type { FormSubmission } from '../../hooks/useFormSubmission';
+import { Sheet } from './Sheet';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+/** Asks before a screen with unsaved changes is left. */
+export function DiscardChangesGuard({
+  submission,
+}: {
+  submission: FormSubmission;
+}) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(submission.isDirty, ({ data: { action } }) => {
+    if (submission.getIsSaved()) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  const prompt = useDiscardPrompt({
+    onKeep: () => setBlockedAction(null),
+    onDiscard: () => {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+  });
+  return blockedAction ? <Sheet {...prompt} /> : null;
+}

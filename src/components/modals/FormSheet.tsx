@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FormSubmission } from '../../hooks/useFormSubmission';
+import { Button } from '../buttons/Button';
+import { Sheet, type SheetProps } from './Sheet';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+interface FormSheetProps extends Omit<SheetProps, 'hasList'> {
+  submission: Pick<FormSubmission, 'submitForm' | 'isSubmitting' | 'isDirty'>;
+  submitLabel?: string;
+  /** False for a form that only changes local state. */
+  requiresConnection?: boolean;
+}
+
+/** A sheet with a short form. Closing it with unsaved changes asks first. */
+export function FormSheet({
+  submission,
+  submitLabel,
+  requiresConnection = true,
+  footer,
+  onClose,
+  ...sheetProps
+}: FormSheetProps) {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const prompt = useDiscardPrompt({
+    onDiscard: onClose,
+    onKeep: () => setIsConfirmingDiscard(false),
+  });
+
+  if (isConfirmingDiscard) {
+    return <Sheet {...prompt} />;
+  }
+  const buttons = (
+    <>
+      <Button
+        label={submitLabel ?? t('common.actions.save')}
+        isLoading={submission.isSubmitting}
+        requiresConnection={requiresConnection}
+        onPress={submission.submitForm}
+      />
+      {footer}
+    </>
+  );
+  return (
+    <Sheet
+      footer={buttons}
+      onClose={
+        submission.isDirty ? () => setIsConfirmingDiscard(true) : onClose
+      }
+      {...sheetProps}
+    />
+  );
+}

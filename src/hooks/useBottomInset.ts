@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Returns the bottom safe area inset, or 0 while the keyboard covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  const [isKeyboardVisible, setIsKeyboardVisible] = useState(() =>
+    Keyboard.isVisible(),
+  );
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsKeyboardVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () =>
+        setIsKeyboardVisible(false),
+      ),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isKeyboardVisible ? 0 : bottom;
+}

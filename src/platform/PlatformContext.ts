@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { Platform } from './types';
+
+export const [PlatformContext, usePlatform] =
+  createRequiredContext<Platform>('PlatformContext');

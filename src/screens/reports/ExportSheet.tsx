@@ -1,0 +1,9 @@
+import type { VisitFilters } from '../../services/api/types';
+
+// PLACEHOLDER
+export function ExportSheet(_props: {
+  filters: VisitFilters;
+  onClose(): void;
+}) {
+  return null;
+}

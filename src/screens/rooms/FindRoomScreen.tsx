@@ -1,0 +1,11 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { EmptyState, GreetingHeader, Screen } from '../../components';
+
+// PLACEHOLDER
+export function FindRoomScreen() {
+  return (
+    <Screen header={<GreetingHeader />}>
+      <EmptyState icon={Clock} message="FindRoom" />
+    </Screen>
+  );
+}
