@@ -43,10 +43,13 @@ func (s *Service) countAttempt(ctx context.Context, limit rateLimit, subject str
 // limitGuesses calls checkGuess unless subject has exceeded limit. It counts the attempt first and
 // refunds it if the result is not errWrongSecret, so concurrent guesses cannot pass the limit.
 func (s *Service) limitGuesses(ctx context.Context, limit rateLimit, subject string, checkGuess func() error) error {
-	if err := s.countAttempt(ctx, limit, subject); err != nil {
-		return err
+	guessErr := s.countAttempt(ctx, limit, subject)
+	if guessErr != nil && !apperror.HasCode(guessErr, apperror.RateLimited) {
+		return guessErr
 	}
-	guessErr := checkGuess()
+	if guessErr == nil {
+		guessErr = checkGuess()
+	}
 	if errors.Is(guessErr, errWrongSecret) {
 		return guessErr
 	}
