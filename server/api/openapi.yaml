@@ -1045,7 +1045,7 @@ components:
     RecordID:
       type: string
       description: A UUID.
-      x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,uuid' }
+      x-oapi-codegen-extra-tags: { mod: lcase, validate: 'omitnil,min=1,uuid' }
     ShortText:
       type: string
       minLength: 1
@@ -1128,7 +1128,7 @@ components:
       type: array
       maxItems: 500
       items: { type: string }
-      x-oapi-codegen-extra-tags: { validate: 'omitnil,max=500,dive,uuid' }
+      x-oapi-codegen-extra-tags: { mod: 'dive,lcase', validate: 'omitnil,max=500,dive,uuid' }
     GuestInputs:
       type: array
       maxItems: 500
@@ -1434,7 +1434,11 @@ components:
       type: object
       required: [text]
       properties:
-        text: { $ref: '#/components/schemas/LongText' }
+        # The pointer distinguishes a missing text from an empty one, which removes the notice.
+        text:
+          allOf: [{ $ref: '#/components/schemas/LongText' }]
+          x-go-type: '*LongText'
+          x-oapi-codegen-extra-tags: { mod: trim, validate: 'required,max=5000,text' }
     UploadedFile:
       type: object
       required: [path]

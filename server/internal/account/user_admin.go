@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"strings"
 
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/outbox"
@@ -45,7 +46,12 @@ func (s *Service) ListUsers(ctx context.Context, text string, includeInactive bo
 		func(user User) paging.Position[string] {
 			return paging.Position[string]{Key: user.SearchText, ID: user.ID}
 		},
-		func(window paging.Window[string]) ([]User, error) { return s.Users.ListUsers(ctx, query, window) },
+		func(window paging.Window[string]) ([]User, error) {
+			if window.After != nil && strings.ContainsRune(window.After.Key, 0) {
+				return nil, paging.ErrInvalidCursor
+			}
+			return s.Users.ListUsers(ctx, query, window)
+		},
 	)
 }
 

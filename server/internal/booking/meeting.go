@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"foyer/server/internal/account"
-	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
 
@@ -56,7 +55,7 @@ func (s *Service) loadMeetingPage(ctx context.Context, query Query, request pagi
 		},
 		func(window paging.Window[officetime.WallTime]) ([]Meeting, error) {
 			if window.After != nil && !window.After.Key.Date.IsValid() {
-				return nil, apperror.NewField("cursor", apperror.Invalid, "cursor holds no valid date")
+				return nil, paging.ErrInvalidCursor
 			}
 			bookings, err := s.Bookings.ListBookings(ctx, query, window)
 			if err != nil {

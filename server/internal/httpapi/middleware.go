@@ -88,7 +88,13 @@ func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
 		if c.Path() == eventsRoute {
 			return next(c)
 		}
-		ctx, cancel := context.WithTimeout(c.Request().Context(), lo.ValueOr(timeoutsByRoute, c.Path(), requestTimeout))
+		deadline := time.Now().Add(lo.ValueOr(timeoutsByRoute, c.Path(), requestTimeout))
+		// A context does not interrupt the read of a stalled body. Without a body, net/http would
+		// treat the expired read deadline as a closed connection.
+		if c.Request().ContentLength != 0 {
+			_ = http.NewResponseController(c.Response()).SetReadDeadline(deadline)
+		}
+		ctx, cancel := context.WithDeadline(c.Request().Context(), deadline)
 		defer cancel()
 		c.SetRequest(c.Request().WithContext(ctx))
 		return next(c)

@@ -40,6 +40,7 @@ func NewRouter(server *Server) (*echo.Echo, error) {
 		return nil, err
 	}
 	router := echo.New()
+	router.Binder = jsonBinder{}
 	router.HTTPErrorHandler = server.writeProblem
 	router.IPExtractor = newIPExtractor(server.TrustedProxies)
 	router.Use(

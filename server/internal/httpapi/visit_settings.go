@@ -28,7 +28,7 @@ func (s *Server) GetVisitorNotice(ctx context.Context, _ api.GetVisitorNoticeReq
 }
 
 func (s *Server) SetVisitorNotice(ctx context.Context, request api.SetVisitorNoticeRequestObject) (api.SetVisitorNoticeResponseObject, error) {
-	notice, err := s.Visits.SetNotice(ctx, request.Body.Text)
+	notice, err := s.Visits.SetNotice(ctx, *request.Body.Text)
 	return api.SetVisitorNotice200JSONResponse(toNoticeJSON(notice)), err
 }
 

@@ -13,6 +13,9 @@ import (
 // DefaultLimit is the page size of a request that names none.
 const DefaultLimit = 25
 
+// ErrInvalidCursor reports a cursor that LoadPage did not return for the requested list.
+var ErrInvalidCursor = apperror.NewField("cursor", apperror.Invalid, "cursor is not a nextCursor of this list")
+
 // Request selects a page. An empty Cursor selects the first one.
 type Request struct {
 	Cursor string
@@ -64,8 +67,12 @@ func LoadPage[Item, Key any](
 func decodeCursor[Key any](cursor string) (Position[Key], error) {
 	var position Position[Key]
 	encoded, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err != nil || json.Unmarshal(encoded, &position) != nil || uuid.Validate(position.ID) != nil {
-		return position, apperror.NewField("cursor", apperror.Invalid, "cursor is not a nextCursor of this list")
+	if err != nil || json.Unmarshal(encoded, &position) != nil {
+		return position, ErrInvalidCursor
+	}
+	// Parse also accepts forms that PostgreSQL rejects, such as a URN.
+	if id, err := uuid.Parse(position.ID); err != nil || id.String() != position.ID {
+		return position, ErrInvalidCursor
 	}
 	return position, nil
 }

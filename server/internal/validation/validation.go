@@ -33,6 +33,7 @@ var customRules = map[string]func(value, parameter string) bool{
 }
 
 var codesByTag = map[string]apperror.FieldCode{
+	"required": apperror.Required,
 	"min":      apperror.TooShort,
 	"max":      apperror.TooLong,
 	"maxbytes": apperror.TooLong,
