@@ -38,6 +38,8 @@ func (s *Server) streamEvents(c echo.Context) error {
 	response := c.Response()
 	response.Header().Set(echo.HeaderContentType, "text/event-stream")
 	response.Header().Set("X-Accel-Buffering", "no")
+	// The deadline of the last event may have passed when the end of the response is written.
+	defer func() { _ = extendWriteDeadline(response) }()
 	err := s.writeHeartbeat(ctx, response)
 	for err == nil {
 		// A burst of events is flushed once.
@@ -86,10 +88,14 @@ func writeEvent(response *echo.Response, name string, data any) error {
 	if err != nil {
 		return err
 	}
-	// Socket deadlines use the operating system's clock, not the injected one.
-	if err := http.NewResponseController(response).SetWriteDeadline(time.Now().Add(streamWriteTimeout)); err != nil {
+	if err := extendWriteDeadline(response); err != nil {
 		return err
 	}
 	_, err = fmt.Fprintf(response, "event: %s\ndata: %s\n\n", name, payload)
 	return err
+}
+
+// extendWriteDeadline uses the operating system's clock, as sockets do, and not the injected one.
+func extendWriteDeadline(response *echo.Response) error {
+	return http.NewResponseController(response).SetWriteDeadline(time.Now().Add(streamWriteTimeout))
 }
