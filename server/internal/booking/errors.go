@@ -14,7 +14,8 @@ var (
 	// ErrBookingChanged reports that another request changed a booking first.
 	ErrBookingChanged = apperror.New(apperror.BookingChanged, "a concurrent request changed the booking")
 
-	errUnknownRoom = apperror.NewField("roomId", apperror.Unknown, "roomId refers to no room")
+	errUnknownRoom  = apperror.NewField("roomId", apperror.Unknown, "roomId refers to no room")
+	errInactiveRoom = apperror.NewField("roomId", apperror.Inactive, "roomId refers to a deactivated room")
 )
 
 // OverlapError lists the dates on which a stored booking overlaps the requested time.

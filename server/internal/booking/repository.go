@@ -33,7 +33,7 @@ type Query struct {
 	WithExpectedGuests bool
 }
 
-// Update is one atomic change to stored bookings of one room.
+// Update is one atomic change to stored bookings.
 type Update struct {
 	// Bookings each have a Sequence one above the stored one.
 	Bookings []Booking
@@ -63,5 +63,6 @@ type Repository interface {
 	) error
 	// UpdateBookings returns an *OverlapError, or ErrBookingChanged if a Sequence is outdated. It marks
 	// guests that are no longer listed as removed, and changes neither ArrivedAt nor an anonymized guest.
+	// It stores the room's current name as RoomName.
 	UpdateBookings(ctx context.Context, update Update) error
 }

@@ -62,7 +62,7 @@ func (s *Service) GetRoomImpact(ctx context.Context, id string, capacity, slotMi
 	}
 	upcoming, err := s.listAllBookings(ctx, Query{RoomID: id, EndsAfter: s.Clock.GetWallTime()})
 	affectedCount := lo.CountBy(upcoming, func(booking Booking) bool {
-		return !isOnGrid(booking.TimeRange, slotMinutes) || checkCapacity(booking, capacity) != nil
+		return checkGrid(booking.TimeRange, slotMinutes) != nil || checkCapacity(booking, capacity) != nil
 	})
 	return RoomImpact{UpcomingCount: len(upcoming), AffectedCount: affectedCount}, err
 }

@@ -2,6 +2,7 @@ package booking
 
 import (
 	"context"
+	"slices"
 
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
@@ -15,7 +16,10 @@ const maxDaysAhead = 365
 
 // checkTime verifies that the booking covers slots of an active room that have not ended.
 func checkTime(booking Booking, room Room, now officetime.WallTime) error {
-	if err := checkGrid(booking.TimeRange, room); err != nil {
+	if !room.Active {
+		return errInactiveRoom
+	}
+	if err := checkGrid(booking.TimeRange, room.SlotMinutes); err != nil {
 		return err
 	}
 	if now.HasReached(booking.Date, booking.StartMin+room.SlotMinutes) {
@@ -24,14 +28,27 @@ func checkTime(booking Booking, room Room, now officetime.WallTime) error {
 	return checkHorizon("date", booking.Date, now.Date)
 }
 
-func checkGrid(timeRange TimeRange, room Room) error {
-	if !room.Active {
-		return apperror.NewField("roomId", apperror.Inactive, "room %s is deactivated", room.ID)
+// checkGrid verifies that timeRange is one or more consecutive slots of slotMinutes length.
+func checkGrid(timeRange TimeRange, slotMinutes int) error {
+	if !slices.ContainsFunc(GenerateSlots(slotMinutes), func(slot TimeRange) bool { return slot.StartMin == timeRange.StartMin }) {
+		return apperror.NewField("startMin", apperror.OffGrid, "startMin %d is not the start of a %d-minute slot", timeRange.StartMin, slotMinutes)
 	}
-	if !isOnGrid(timeRange, room.SlotMinutes) {
-		return apperror.NewField("startMin", apperror.OffGrid,
-			"startMin %d to endMin %d is not a run of %d-minute slots between %d and %d",
-			timeRange.StartMin, timeRange.EndMin, room.SlotMinutes, OpeningMin, ClosingMin)
+	return checkEndOnGrid(timeRange, slotMinutes)
+}
+
+func checkEndOnGrid(timeRange TimeRange, slotMinutes int) error {
+	isSlotEnd := slices.ContainsFunc(GenerateSlots(slotMinutes), func(slot TimeRange) bool { return slot.EndMin == timeRange.EndMin })
+	if !isSlotEnd || timeRange.EndMin <= timeRange.StartMin {
+		return apperror.NewField("endMin", apperror.OffGrid,
+			"endMin %d is not the end of a %d-minute slot after startMin %d", timeRange.EndMin, slotMinutes, timeRange.StartMin)
+	}
+	return nil
+}
+
+// checkOpen verifies that the booking has neither ended nor been cancelled.
+func checkOpen(booking Booking, now officetime.WallTime) error {
+	if status := booking.GetStatus(now); status == StatusPast || status == StatusCancelled {
+		return apperror.New(apperror.BookingClosed, "booking %s is %s", booking.ID, status)
 	}
 	return nil
 }

@@ -1,10 +1,6 @@
 package booking
 
-import (
-	"slices"
-
-	"foyer/server/internal/officetime"
-)
+import "foyer/server/internal/officetime"
 
 // Bookable hours, as minutes of the day.
 const (
@@ -38,14 +34,6 @@ func GenerateSlots(slotMinutes int) []TimeRange {
 		slots = append(slots, TimeRange{StartMin: startMin, EndMin: startMin + slotMinutes})
 	}
 	return slots
-}
-
-// isOnGrid reports whether timeRange is one or more consecutive slots of slotMinutes length.
-func isOnGrid(timeRange TimeRange, slotMinutes int) bool {
-	slots := GenerateSlots(slotMinutes)
-	return timeRange.StartMin < timeRange.EndMin &&
-		slices.ContainsFunc(slots, func(slot TimeRange) bool { return slot.StartMin == timeRange.StartMin }) &&
-		slices.ContainsFunc(slots, func(slot TimeRange) bool { return slot.EndMin == timeRange.EndMin })
 }
 
 func getTimeStatus(date officetime.Date, timeRange TimeRange, now officetime.WallTime) Status {

@@ -2,6 +2,7 @@ package booking
 
 import (
 	"context"
+	"slices"
 
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
@@ -25,7 +26,7 @@ type Patch struct {
 }
 
 // UpdateBooking edits or moves a booking. It validates only what changes, so a booking that no
-// longer fits its room can still be renamed.
+// longer fits its room can still be renamed. An edit that changes nothing sends no mail.
 func (s *Service) UpdateBooking(ctx context.Context, id string, patch Patch) (Meeting, error) {
 	now := s.Clock.GetWallTime()
 	previous, err := s.getEditableBooking(ctx, id, now)
@@ -35,6 +36,9 @@ func (s *Service) UpdateBooking(ctx context.Context, id string, patch Patch) (Me
 	updated, err := s.applyPatch(ctx, previous, patch)
 	if err != nil {
 		return Meeting{}, err
+	}
+	if hasSameContent(previous, updated) {
+		return s.loadMeeting(ctx, previous)
 	}
 	usersByID, err := s.loadParticipants(ctx, []Booking{updated})
 	if err != nil {
@@ -54,57 +58,8 @@ func (s *Service) UpdateBooking(ctx context.Context, id string, patch Patch) (Me
 	return s.buildMeeting(ctx, updated, usersByID), convertOverlap(err)
 }
 
-// CancelBooking cancels a booking and, with includeFollowing, the later bookings of its series.
-// Cancelling a cancelled booking changes nothing, so a retry succeeds.
-func (s *Service) CancelBooking(ctx context.Context, id string, includeFollowing bool) (Meeting, error) {
-	booking, err := s.getEditableBooking(ctx, id, s.Clock.GetWallTime())
-	if apperror.HasCode(err, apperror.BookingClosed) && booking.Cancelled {
-		return s.loadMeeting(ctx, booking)
-	}
-	if err != nil {
-		return Meeting{}, err
-	}
-	bookings := []Booking{booking}
-	if includeFollowing && booking.SeriesID != nil {
-		end := officetime.WallTime{Date: booking.Date, Minute: booking.EndMin}
-		following, err := s.listAllBookings(ctx, Query{SeriesID: *booking.SeriesID, EndsAfter: end})
-		if err != nil {
-			return Meeting{}, err
-		}
-		bookings = append(bookings, following...)
-	}
-	for index := range bookings {
-		bookings[index].Cancelled = true
-		bookings[index].Sequence++
-	}
-	update := Update{Bookings: bookings, Messages: []outbox.Message{s.buildMessage(outbox.BookingCancelled, bookings...)}}
-	if err := s.Bookings.UpdateBookings(ctx, update); err != nil {
-		return Meeting{}, err
-	}
-	return s.loadMeeting(ctx, bookings[0])
-}
-
-// EndBooking ends an ongoing booking at the current minute, which frees its later slots.
-func (s *Service) EndBooking(ctx context.Context, id string) (Meeting, error) {
-	now := s.Clock.GetWallTime()
-	booking, err := s.getEditableBooking(ctx, id, now)
-	if err != nil {
-		return Meeting{}, err
-	}
-	if booking.GetStatus(now) != StatusOngoing {
-		return Meeting{}, apperror.New(apperror.BookingNotOngoing, "booking %s has not started", id)
-	}
-	booking.EndMin = now.Minute
-	booking.Sequence++
-	if err := s.Bookings.UpdateBookings(ctx, Update{Bookings: []Booking{booking}}); err != nil {
-		return Meeting{}, err
-	}
-	return s.loadMeeting(ctx, booking)
-}
-
-// getEditableBooking returns a booking that the caller may change. With apperror.BookingClosed it
-// also returns the booking.
-func (s *Service) getEditableBooking(ctx context.Context, id string, now officetime.WallTime) (Booking, error) {
+// getAuthorizedBooking returns a booking if the caller is its organizer or HR.
+func (s *Service) getAuthorizedBooking(ctx context.Context, id string) (Booking, error) {
 	booking, err := s.Bookings.GetBooking(ctx, id)
 	if err != nil {
 		return Booking{}, err
@@ -112,10 +67,16 @@ func (s *Service) getEditableBooking(ctx context.Context, id string, now officet
 	if booking.OrganizerID != account.GetCaller(ctx).User.ID && !isCallerHR(ctx) {
 		return Booking{}, apperror.New(apperror.NotOrganizer, "only the organizer or HR can change booking %s", id)
 	}
-	if status := booking.GetStatus(now); status == StatusPast || status == StatusCancelled {
-		return booking, apperror.New(apperror.BookingClosed, "booking %s is %s", id, status)
-	}
 	return booking, nil
+}
+
+// getEditableBooking is getAuthorizedBooking for a booking that must be open at now.
+func (s *Service) getEditableBooking(ctx context.Context, id string, now officetime.WallTime) (Booking, error) {
+	booking, err := s.getAuthorizedBooking(ctx, id)
+	if err != nil {
+		return Booking{}, err
+	}
+	return booking, checkOpen(booking, now)
 }
 
 func (s *Service) applyPatch(ctx context.Context, booking Booking, patch Patch) (Booking, error) {
@@ -147,6 +108,13 @@ func (s *Service) applyPatch(ctx context.Context, booking Booking, patch Patch) 
 	return booking, nil
 }
 
+// hasSameContent compares the fields that a Patch can change.
+func hasSameContent(a, b Booking) bool {
+	return a.RoomID == b.RoomID && a.Date == b.Date && a.TimeRange == b.TimeRange &&
+		a.Title == b.Title && a.Agenda == b.Agenda && a.Private == b.Private &&
+		slices.Equal(a.MemberIDs, b.MemberIDs) && slices.Equal(a.Guests, b.Guests)
+}
+
 // checkChange validates the differences between previous and updated against updated's room.
 func checkChange(previous, updated Booking, room Room, now officetime.WallTime) error {
 	isRoomChanged := updated.RoomID != previous.RoomID
@@ -162,10 +130,13 @@ func checkChange(previous, updated Booking, room Room, now officetime.WallTime) 
 		return nil
 	}
 	// Only the end changes. The start may have passed, or lie on an earlier grid of the room.
-	if updated.EndMin <= updated.StartMin || now.HasReached(updated.Date, updated.EndMin) {
-		return apperror.NewField("endMin", apperror.InPast, "endMin %d has passed or is not after startMin %d", updated.EndMin, updated.StartMin)
+	if updated.EndMin > previous.EndMin && !room.Active {
+		return errInactiveRoom
 	}
-	return checkGrid(TimeRange{StartMin: OpeningMin, EndMin: updated.EndMin}, room)
+	if now.HasReached(updated.Date, updated.EndMin) {
+		return apperror.NewField("endMin", apperror.InPast, "endMin %d on %s has passed", updated.EndMin, updated.Date)
+	}
+	return checkEndOnGrid(updated.TimeRange, room.SlotMinutes)
 }
 
 func listInviteeIDs(booking Booking) []string {

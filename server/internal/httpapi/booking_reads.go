@@ -48,7 +48,7 @@ func toBookingJSON(meeting booking.Meeting) api.Booking {
 		Title:               meeting.Title,
 		Agenda:              lo.EmptyableToPtr(meeting.Agenda),
 		OrganizerID:         meeting.OrganizerID,
-		OrganizerName:       meeting.OrganizerName,
+		OrganizerName:       meeting.Organizer.DisplayName,
 		OrganizerDepartment: meeting.Organizer.Department,
 		MemberIds:           lo.CoalesceSliceOrEmpty(meeting.MemberIDs),
 		Members:             convertItems(meeting.Members, toPersonJSON),

@@ -86,6 +86,10 @@ func insertBookings(tx *gorm.DB, bookings []booking.Booking) error {
 }
 
 func updateBooking(tx *gorm.DB, row booking.Booking) error {
+	// A room's rename does not change Sequence, so row may hold the previous name.
+	if err := tx.Raw("SELECT name FROM rooms WHERE id = ?", row.RoomID).Scan(&row.RoomName).Error; err != nil {
+		return err
+	}
 	result := tx.Where("sequence = ?", row.Sequence-1).Select("*").Updates(&row)
 	if err := requireAffectedRow(result, booking.ErrBookingChanged); err != nil {
 		return replaceViolation(err, "bookings_no_overlap", &booking.OverlapError{Dates: []officetime.Date{row.Date}})
