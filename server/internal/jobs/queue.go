@@ -16,10 +16,11 @@ const (
 	queueName = "foyer"
 	taskType  = "mail"
 	// workerCount stays within the connection limits of common SMTP providers.
-	workerCount   = 3
-	taskTimeout   = 5 * time.Minute
-	pollInterval  = 500 * time.Millisecond
-	maxRetryDelay = time.Minute
+	workerCount       = 3
+	taskTimeout       = 5 * time.Minute
+	pollInterval      = 500 * time.Millisecond
+	retryPollInterval = 2 * time.Second
+	maxRetryDelay     = time.Minute
 )
 
 // RedisQueue implements mail.Queue with asynq.
@@ -65,15 +66,19 @@ func (q *RedisQueue) RunWorker(ctx context.Context, handleTask func(ctx context.
 	server := asynq.NewServerFromRedisClient(q.connections, asynq.Config{
 		Queues:                   map[string]int{queueName: 1},
 		Concurrency:              workerCount,
-		BaseContext:              func() context.Context { return ctx },
 		TaskCheckInterval:        pollInterval,
-		DelayedTaskCheckInterval: pollInterval,
+		DelayedTaskCheckInterval: retryPollInterval,
 		RetryDelayFunc:           getRetryDelay,
 		Logger:                   queueLogger{q.logger},
 		LogLevel:                 asynq.WarnLevel,
 	})
-	err := server.Start(asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
-		return handleTask(ctx, string(task.Payload()))
+	err := server.Start(asynq.HandlerFunc(func(taskCtx context.Context, task *asynq.Task) error {
+		// Shutdown waits for the handler only if asynq's own context stays open, so ctx cancels a child of it.
+		taskCtx, cancel := context.WithCancel(taskCtx)
+		defer cancel()
+		stopCancellation := context.AfterFunc(ctx, cancel)
+		defer stopCancellation()
+		return handleTask(taskCtx, string(task.Payload()))
 	}))
 	if err != nil {
 		return fmt.Errorf("start queue worker: %w", err)
