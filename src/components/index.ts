@@ -38,6 +38,7 @@ export { Toolbar } from './layout/Toolbar';
 export { Avatar } from './list-items/Avatar';
 export { Badge, type BadgeProps } from './list-items/Badge';
 export { DetailRow } from './list-items/DetailRow';
+export { LabelledRow } from './list-items/LabelledRow';
 export { MenuRow } from './list-items/MenuRow';
 export { PersonRow } from './list-items/PersonRow';
 export { SelectionMark } from './list-items/SelectionMark';

@@ -8,6 +8,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
 import { ScheduleScreen } from '../screens/rooms/ScheduleScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
+import { visitsApi } from '../services/api/visitsApi';
 import { CurvedTabBar } from './CurvedTabBar';
 import type { TabParams } from './types';
 
@@ -38,6 +39,8 @@ function renderEmployeeTabBar(props: BottomTabBarProps) {
 }
 
 export function HrTabs() {
+  // Keeps the evacuation list current and stored, whether or not Roll call was ever opened.
+  visitsApi.endpoints.getRollCall.useQuerySubscription();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderHrTabBar}>
       <Tab.Screen name="Home" component={DashboardScreen} />

@@ -1,12 +1,48 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RollCallEntry } from '../services/api/types';
 import { clearOfficeData } from './sessionSlice';
 
-const initialState = {};
+// Marks from a roll call that nobody ended must not count in the next evacuation.
+const MARK_LIFETIME_MS = 12 * 60 * 60 * 1000;
+
+/** Holds its entry, so that a visitor who is found and then clocked out stays in the result. */
+export interface SafeMark {
+  entry: RollCallEntry;
+  markedAtMs: number;
+}
+
+const initialState: { marks: SafeMark[] } = { marks: [] };
+
+export function filterCurrentMarks(
+  marks: SafeMark[],
+  nowMs: number,
+): SafeMark[] {
+  return marks.filter(mark => nowMs - mark.markedAtMs < MARK_LIFETIME_MS);
+}
 
 export const rollCallSlice = createSlice({
   name: 'rollCall',
   initialState,
-  reducers: {},
+  reducers: {
+    markSafe: (state, { payload: mark }: PayloadAction<SafeMark>) => {
+      const otherMarks = state.marks.filter(
+        ({ entry }) => entry.visitId !== mark.entry.visitId,
+      );
+      state.marks = [...filterCurrentMarks(otherMarks, mark.markedAtMs), mark];
+    },
+    undoMark: (state, { payload: visitId }: PayloadAction<string>) => {
+      state.marks = state.marks.filter(
+        ({ entry }) => entry.visitId !== visitId,
+      );
+    },
+    endRollCall: () => initialState,
+  },
   extraReducers: builder =>
     builder.addCase(clearOfficeData, () => initialState),
+  selectors: {
+    selectSafeMarks: state => state.marks,
+  },
 });
+
+export const { markSafe, undoMark, endRollCall } = rollCallSlice.actions;
+export const { selectSafeMarks } = rollCallSlice.selectors;

@@ -5,9 +5,12 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Returns the first character of the first and the last word, in upper case. */
+/** Returns the first character of the first and the last word, in upper case. A party's "+2" is not a word. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
+  const words = name
+    .trim()
+    .split(/\s+/)
+    .filter(word => !/^\+\d+$/.test(word));
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords
     .map(word => Array.from(word ?? '')[0])

@@ -31,6 +31,8 @@ interface ListProps<Data, Item> {
   /** Scrolls with the rows. */
   header?: ReactElement;
   itemGap?: number;
+  /** Keeps the first visible row in place when rows above it change. The default is true. */
+  anchorsScroll?: boolean;
 }
 
 /** A virtualized list of a plain or paged query, with its states, pull to refresh and endless scrolling. */
@@ -68,6 +70,7 @@ function List<Data, Item>({
   emptyState,
   header,
   itemGap = spacing.sm,
+  anchorsScroll = true,
 }: ListProps<Data, Item> & { data: Data }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -95,8 +98,8 @@ function List<Data, Item>({
       }
       contentContainerStyle={useContentPadding()}
       keyboardShouldPersistTaps="handled"
-      // A row inserted above leaves the rows in view in place, except at the top, where it should appear.
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      // At the top, a new first row should come into view.
+      maintainVisibleContentPosition={{ disabled: isAtTop || !anchorsScroll }}
       refreshControl={useRefreshControl(query.refetch)}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { LabelledRow } from './LabelledRow';
 
 interface DetailRowProps {
   icon: IconComponent;
@@ -14,8 +14,12 @@ interface DetailRowProps {
 
 /** A labelled value in a ListCard. */
 export function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
-  const content = (
-    <>
+  return (
+    <LabelledRow
+      accessibilityLabel={`${label}: ${value}`}
+      style={styles.row}
+      onPress={onPress}
+    >
       <Icon icon={icon} color="textSecondary" size={18} />
       <View style={styles.texts}>
         <Text color="textSecondary">{label}</Text>
@@ -23,17 +27,7 @@ export function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
           {value}
         </Text>
       </View>
-    </>
-  );
-  const rowProps = { 'aria-label': `${label}: ${value}`, style: styles.row };
-  return onPress ? (
-    <Touchable radius="badge" onPress={onPress} {...rowProps}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" {...rowProps}>
-      {content}
-    </View>
+    </LabelledRow>
   );
 }
 

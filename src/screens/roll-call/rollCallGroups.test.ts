@@ -1,0 +1,50 @@
+import { getOfficeTime } from '../../services/time/officeTime';
+import { getHeadcount, groupParties } from './rollCallGroups';
+
+const now = getOfficeTime('2027-01-08T10:20:00Z', 'Europe/Berlin');
+const single = {
+  visitId: 'single',
+  partySize: 1,
+  clockOutDeadline: '2027-01-08T22:59:00Z',
+};
+const trio = { ...single, visitId: 'trio', partySize: 3 };
+const missed = {
+  ...single,
+  visitId: 'missed',
+  clockOutDeadline: '2027-01-07T22:59:00Z',
+};
+
+test('sums party sizes in the headcount', () => {
+  const groups = groupParties(
+    [single, trio],
+    [{ entry: trio, markedAtMs: now.timestampMs }],
+    now,
+  );
+
+  expect(getHeadcount(groups)).toEqual({ safeCount: 3, totalCount: 4 });
+});
+
+test('lists a missed clock-out apart from those not yet found', () => {
+  const groups = groupParties([single, missed], [], now);
+
+  expect(groups).toEqual({
+    notFound: [{ entry: single }],
+    mayHaveLeft: [{ entry: missed }],
+    safe: [],
+  });
+});
+
+test('keeps a safe party that has since been clocked out', () => {
+  const mark = { entry: trio, markedAtMs: now.timestampMs };
+
+  expect(groupParties([], [mark], now).safe).toEqual([mark]);
+});
+
+test('ignores a mark from an earlier day', () => {
+  const staleMark = {
+    entry: missed,
+    markedAtMs: Date.parse('2027-01-07T15:00:00Z'),
+  };
+
+  expect(groupParties([missed], [staleMark], now).safe).toEqual([]);
+});
