@@ -1,5 +1,6 @@
 import { EditVisitorScreen } from '../../screens/check-in/EditVisitorScreen';
 import { NewCheckInScreen } from '../../screens/check-in/NewCheckInScreen';
+import { ExpectedGuestsScreen } from '../../screens/dashboard/ExpectedGuestsScreen';
 import { VisitorProfileScreen } from '../../screens/visitors/VisitorProfileScreen';
 import { VisitorSearchScreen } from '../../screens/visitors/VisitorSearchScreen';
 import { VisitDetailScreen } from '../../screens/visits/VisitDetailScreen';
@@ -9,6 +10,7 @@ import { Stack } from '../Stack';
 export type VisitRouteParams = {
   NewCheckIn: { visitor?: Visitor; guest?: ExpectedGuest } | undefined;
   VisitDetail: { visitId: string; isNewCheckIn?: boolean };
+  ExpectedGuests: undefined;
   VisitorSearch: undefined;
   VisitorProfile: { visitorId: string };
   EditVisitor: { visitor: Visitor };
@@ -18,6 +20,7 @@ export const visitRoutes = (
   <>
     <Stack.Screen name="NewCheckIn" component={NewCheckInScreen} />
     <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+    <Stack.Screen name="ExpectedGuests" component={ExpectedGuestsScreen} />
     <Stack.Screen name="VisitorSearch" component={VisitorSearchScreen} />
     <Stack.Screen name="VisitorProfile" component={VisitorProfileScreen} />
     <Stack.Screen name="EditVisitor" component={EditVisitorScreen} />

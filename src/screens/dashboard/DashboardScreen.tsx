@@ -1,53 +1,95 @@
-import { useState } from 'react';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
 import {
-  Button,
   GreetingHeader,
-  QueryList,
+  IconButton,
+  Notice,
+  QueryView,
+  Row,
   Screen,
-  Text,
-  TimeCard,
-  Toolbar,
-  UserPickerSheet,
+  ScrollContent,
+  SkeletonBlock,
+  SkeletonRows,
+  TimeZoneNote,
 } from '../../components';
-import { useFormatters } from '../../hooks/useOfficeTime';
-import { getPageItems } from '../../services/api/requests';
-import { useListVisitsInfiniteQuery } from '../../services/api/visitsApi';
+import type { TabScreenProps } from '../../navigation/types';
+import {
+  useGetDashboardQuery,
+  useListExpectedGuestsQuery,
+} from '../../services/api/visitsApi';
+import { CounterTiles } from './CounterTiles';
+import { ExpectedGuestsPreview } from './ExpectedGuestsPreview';
+import { RecentVisits } from './RecentVisits';
+import { SetupCard } from './SetupCard';
+import { Shortcuts } from './Shortcuts';
 
-// PLACEHOLDER
-export function DashboardScreen() {
-  const query = useListVisitsInfiniteQuery({});
-  const { formatTime } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <Screen header={<GreetingHeader />}>
-      <Toolbar>
-        <Button label="Write" requiresConnection onPress={() => {}} />
-      </Toolbar>
-      <QueryList
-        query={query}
-        getItems={data => getPageItems(data)}
-        getItemKey={visit => visit.id}
-        emptyState={<Text />}
-        renderItem={visit => (
-          <TimeCard
-            time={formatTime(visit.clockIn)}
-            timeDetail="12 min"
-            title={visit.visitorName}
-            subtitle={visit.hostName}
-            status={{ label: 'Inside', tone: 'accentText' }}
-            onPress={() => setIsOpen(true)}
-          />
-        )}
+export function DashboardScreen({ navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const dashboardQuery = useGetDashboardQuery();
+  const guestsQuery = useListExpectedGuestsQuery();
+  const refetchQueries = () =>
+    Promise.all([dashboardQuery.refetch(), guestsQuery.refetch()]);
+
+  const actions = (
+    <>
+      <IconButton
+        icon={ChartColumn}
+        accessibilityLabel={t('dashboard.reports')}
+        onPress={() => navigation.navigate('Reports')}
       />
-      {isOpen ? (
-        <UserPickerSheet
-          title="Host"
-          selectionMode="single"
-          selectedIds={[]}
-          onSelect={() => {}}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
+      <IconButton
+        icon={Siren}
+        accessibilityLabel={t('dashboard.rollCall')}
+        onPress={() => navigation.navigate('RollCall')}
+      />
+    </>
+  );
+  return (
+    <Screen header={<GreetingHeader actions={actions} />}>
+      <TimeZoneNote />
+      <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+        {dashboard => (
+          <ScrollContent onRefresh={refetchQueries}>
+            <CounterTiles dashboard={dashboard} />
+            <Shortcuts />
+            {dashboard.missedClockOutCount > 0 ? (
+              <Notice
+                icon={ClockAlert}
+                tone="warning"
+                message={t('dashboard.missedClockOuts', {
+                  count: dashboard.missedClockOutCount,
+                })}
+                onPress={() =>
+                  navigation.navigate('Visits', {
+                    filters: { filter: 'missed' },
+                  })
+                }
+              />
+            ) : null}
+            <SetupCard />
+            <ExpectedGuestsPreview query={guestsQuery} />
+            <RecentVisits visits={dashboard.recentVisits} />
+          </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
+  );
+}
+
+function DashboardSkeleton() {
+  const tileRow = (
+    <Row gap="sm">
+      <SkeletonBlock height={80} fill />
+      <SkeletonBlock height={80} fill />
+    </Row>
+  );
+  return (
+    <>
+      {tileRow}
+      {tileRow}
+      <SkeletonRows />
+    </>
   );
 }

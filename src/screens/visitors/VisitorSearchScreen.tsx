@@ -1,11 +1,34 @@
-import Clock from 'lucide-react-native/icons/clock';
-import { EmptyState, GreetingHeader, Screen } from '../../components';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, ScreenHeader, SearchField, Toolbar } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { VisitorResults } from './VisitorResults';
 
-// PLACEHOLDER
 export function VisitorSearchScreen() {
+  const { t } = useTranslation();
   return (
-    <Screen header={<GreetingHeader />}>
-      <EmptyState icon={Clock} message="VisitorSearch" />
+    <Screen header={<ScreenHeader title={t('visitors.search.title')} />}>
+      <VisitorSearch />
     </Screen>
+  );
+}
+
+function VisitorSearch() {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = useDebouncedValue(searchText.trim());
+  const clearSearch = useCallback(() => setSearchText(''), []);
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          label={t('visitors.search.label')}
+          value={searchText}
+          autoFocus
+          onChangeText={setSearchText}
+        />
+      </Toolbar>
+      <VisitorResults searchTerm={searchTerm} onClearSearch={clearSearch} />
+    </>
   );
 }

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimeCard } from '../../components';
+import { useFormatters } from '../../hooks/useOfficeTime';
+import type { Visit } from '../../services/api/types';
+import { arePropsEqual } from '../../utils/equality';
+import { joinDetails } from '../../utils/text';
+import { EMPTY_TIME, useVisitSummary } from './useVisitSummary';
+
+function VisitCard({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDuration } = useFormatters();
+  const summary = useVisitSummary(visit);
+  const name = visit.visitorName || t('common.anonymizedVisitor');
+  const companionCount = visit.partySize - 1;
+  return (
+    <TimeCard
+      time={summary.clockInText}
+      timeDetail={
+        summary.status === 'inside'
+          ? formatDuration(truncateToLargestUnit(summary.durationMinutes))
+          : (summary.clockOutText ?? EMPTY_TIME)
+      }
+      title={
+        companionCount > 0
+          ? t('visits.row.nameWithParty', { name, companionCount })
+          : name
+      }
+      subtitle={joinDetails(
+        visit.visitorCompany || summary.purposeText,
+        t('visits.row.host', { name: visit.hostName }),
+      )}
+      status={summary.badge}
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+    />
+  );
+}
+
+/** The time column has room for minutes or for hours, not for both. */
+function truncateToLargestUnit(minutes: number): number {
+  return minutes < 60 ? minutes : minutes - (minutes % 60);
+}
+
+export const VisitRow = memo(VisitCard, arePropsEqual);
