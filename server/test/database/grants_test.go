@@ -74,10 +74,10 @@ func assertPermissionDenied(t *testing.T, err error) {
 
 func TestGrants_MatchMatrixForEveryTable(t *testing.T) {
 	t.Parallel()
-	connection := harness.ConnectDatabase(t, harness.CreateMigratedDatabase(t))
+	connection := harness.ConnectDatabase(t, harness.AcquireMigratedDatabase(t))
 
 	actual := map[string]privileges{}
-	for _, table := range listTables(t, connection) {
+	for _, table := range harness.ListTables(t, connection) {
 		actual[table] = privileges{
 			hr:       queryPrivileges(t, connection, "foyer_hr", table),
 			employee: queryPrivileges(t, connection, "foyer_employee", table),
@@ -100,7 +100,7 @@ func TestGrants_PublicCannotConnect(t *testing.T) {
 
 func TestAcceptance10_DatabaseDeniesEmployeeSelect(t *testing.T) {
 	t.Parallel()
-	connection := harness.ConnectDatabase(t, harness.CreateMigratedDatabase(t))
+	connection := harness.ConnectDatabase(t, harness.AcquireMigratedDatabase(t))
 	_, err := connection.Exec(t.Context(), "SET ROLE foyer_employee")
 	require.NoError(t, err)
 
@@ -112,7 +112,7 @@ func TestAcceptance10_DatabaseDeniesEmployeeSelect(t *testing.T) {
 
 func TestRepository_EmployeeContextCannotReadVisitors(t *testing.T) {
 	t.Parallel()
-	repositories := app.NewPostgresRepositories(openPools(t, harness.CreateMigratedDatabase(t)))
+	repositories := app.NewPostgresRepositories(openPools(t, harness.AcquireMigratedDatabase(t)))
 	ctx := account.WithCaller(t.Context(), account.Caller{User: account.User{Role: account.RoleEmployee}})
 
 	_, err := repositories.Visitors.ListVisitors(ctx, visit.VisitorQuery{}, paging.Window[time.Time]{Limit: 1})
@@ -122,7 +122,7 @@ func TestRepository_EmployeeContextCannotReadVisitors(t *testing.T) {
 
 func TestRepository_ContextWithoutRoleIsError(t *testing.T) {
 	t.Parallel()
-	repositories := app.NewPostgresRepositories(openPools(t, harness.CreateMigratedDatabase(t)))
+	repositories := app.NewPostgresRepositories(openPools(t, harness.AcquireMigratedDatabase(t)))
 
 	_, err := repositories.Rooms.ListRooms(t.Context(), false)
 

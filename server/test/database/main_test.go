@@ -32,17 +32,12 @@ func openPools(t *testing.T, database devdatabase.Database) *postgres.Database {
 	return pools
 }
 
-func listTables(t *testing.T, connection *pgx.Conn) []string {
-	t.Helper()
-	return harness.QueryStrings(t, connection, "SELECT tablename FROM pg_tables WHERE schemaname = current_schema ORDER BY 1")
-}
-
 // dumpRows returns every row of every table as text.
 func dumpRows(t *testing.T, database devdatabase.Database) string {
 	t.Helper()
 	connection := harness.ConnectDatabase(t, database)
 	var lines []string
-	for _, table := range listTables(t, connection) {
+	for _, table := range harness.ListTables(t, connection) {
 		query := "SELECT $1 || to_json(record)::text FROM " + pgx.Identifier{table}.Sanitize() + " AS record ORDER BY 1"
 		lines = append(lines, harness.QueryStrings(t, connection, query, table)...)
 	}

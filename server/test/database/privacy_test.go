@@ -80,7 +80,8 @@ func TestPrivacy_LogHoldsNoPersonalData(t *testing.T) {
 }
 
 func TestPrivacy_LoggedDatabaseErrorHoldsNoRowValues(t *testing.T) {
-	office := startOffice(t)
+	t.Parallel()
+	office := harness.StartServer(t, harness.Options{Database: new(harness.CreateMigratedDatabase(t))}).CreateOffice()
 	guest := samplePeople[0]
 	_, err := harness.ConnectDatabase(t, office.Database).Exec(t.Context(), "ALTER TABLE visitors ADD CONSTRAINT reject_all CHECK (false)")
 	require.NoError(t, err)

@@ -72,6 +72,12 @@ func QueryStrings(t testing.TB, connection *pgx.Conn, query string, args ...any)
 	return values
 }
 
+// ListTables returns the names of all tables, sorted.
+func ListTables(t testing.TB, connection *pgx.Conn) []string {
+	t.Helper()
+	return QueryStrings(t, connection, "SELECT tablename FROM pg_tables WHERE schemaname = current_schema ORDER BY 1")
+}
+
 func reserveDatabase(t testing.TB) devdatabase.Database {
 	acquireDatabasePermit(t)
 	database := templateDatabase.DeriveTemporary()
@@ -101,5 +107,5 @@ func runWithTemplate(run func()) (err error) {
 		return err
 	}
 	run()
-	return nil
+	return migratedDatabases.dropDatabases(ctx)
 }

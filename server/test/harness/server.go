@@ -27,16 +27,6 @@ const Today = "2027-07-06"
 // DefaultStartTime is 09:00 in Europe/Berlin, an hour before the first slot.
 var DefaultStartTime = time.Date(2027, 7, 6, 7, 0, 0, 0, time.UTC)
 
-// Backend is the storage of a test server.
-type Backend string
-
-// Backends.
-const (
-	PostgresBackend Backend = "postgres"
-	// MemoryBackend is the storage of dev/fakeapi.
-	MemoryBackend Backend = "memory"
-)
-
 // Options adjusts a test server. The zero value is an office in Europe/Berlin at DefaultStartTime,
 // on PostgresBackend.
 type Options struct {
@@ -79,7 +69,7 @@ func StartServer(t testing.TB, options Options) *Server {
 	case options.Database != nil:
 		server.Database = *options.Database
 	default:
-		server.Database = CreateMigratedDatabase(t)
+		server.Database, withDependencies = AcquireMigratedDatabase(t), withMigratedDatabaseDependencies
 	}
 	location, err := time.LoadLocation(cmp.Or(options.TimeZone, "Europe/Berlin"))
 	require.NoError(t, err)

@@ -33,7 +33,7 @@ func (i installation) listUserEmails() []string {
 
 func TestCreateUser_RejectsShortPassword(t *testing.T) {
 	t.Parallel()
-	office := createInstallation(t, harness.CreateMigratedDatabase(t))
+	office := createInstallation(t, harness.AcquireMigratedDatabase(t))
 
 	output, err := office.createHRUser("short")
 

@@ -43,7 +43,7 @@ func createInstallation(t *testing.T, database devdatabase.Database) installatio
 // installOffice marks the test as parallel and returns an installation with one HR user.
 func installOffice(t *testing.T) installation {
 	t.Parallel()
-	office := createInstallation(t, harness.CreateMigratedDatabase(t))
+	office := createInstallation(t, harness.AcquireMigratedDatabase(t))
 	output, err := office.createHRUser(harness.Password)
 	require.NoError(t, err, output)
 	return office

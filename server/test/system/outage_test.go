@@ -1,6 +1,7 @@
 package system_test
 
 import (
+	"context"
 	"net/http"
 	"testing"
 
@@ -13,12 +14,13 @@ import (
 
 // startOutage makes the installation's database, and no other, unreachable.
 func (i installation) startOutage() {
+	i.t.Cleanup(i.endOutage)
 	require.NoError(i.t, i.database.SetAllowConnections(i.t.Context(), false))
 	require.NoError(i.t, i.database.TerminateConnections(i.t.Context()))
 }
 
 func (i installation) endOutage() {
-	require.NoError(i.t, i.database.SetAllowConnections(i.t.Context(), true))
+	require.NoError(i.t, i.database.SetAllowConnections(context.Background(), true))
 }
 
 func TestOutage_RequestsReturn503(t *testing.T) {

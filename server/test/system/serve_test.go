@@ -37,7 +37,7 @@ func TestServe_SignsInFirstUserOfEmptyDatabase(t *testing.T) {
 
 func TestServe_NamesMissingOrInvalidSetting(t *testing.T) {
 	t.Parallel()
-	database := harness.CreateMigratedDatabase(t)
+	database := harness.AcquireMigratedDatabase(t)
 	cases := []struct{ setting, defect, value string }{
 		{"DATABASE_URL", "missing", ""},
 		{"DATABASE_URL", "malformed", "postgres://%"},
@@ -66,7 +66,7 @@ func TestServe_NamesMissingOrInvalidSetting(t *testing.T) {
 
 func TestServe_NamesMissingMailSettings(t *testing.T) {
 	t.Parallel()
-	office := createInstallation(t, harness.CreateMigratedDatabase(t))
+	office := createInstallation(t, harness.AcquireMigratedDatabase(t))
 	office.settings["MAIL_FROM"] = "foyer@foyer.example"
 
 	output, err := office.runCommand("", "serve")

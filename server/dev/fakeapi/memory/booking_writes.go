@@ -64,6 +64,7 @@ func (s *store) writeBookings(rows []booking.Booking) error {
 	}
 	var changedIDs []string
 	for _, row := range rows {
+		row.RoomName = s.rooms.rows[row.RoomID].Name
 		s.bookings.setRowWithOrigin(row.ID, row, getBookingOrigin(row))
 		s.replaceGuests(row)
 		changedIDs = append(changedIDs, row.ID)
