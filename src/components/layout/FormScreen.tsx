@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { Button } from '../buttons/Button';
+import { TimeZoneNote } from '../feedback/TimeZoneNote';
 import { ScreenHeader } from '../headers/ScreenHeader';
 import { DiscardChangesGuard } from '../modals/DiscardChangesGuard';
 import { FormScrollView } from './FormScrollView';
@@ -11,6 +12,7 @@ interface FormScreenProps extends PropsWithChildren {
   submitLabel: string;
   submission: FormSubmission;
   headerActions?: ReactNode;
+  showsTimeZone?: boolean;
 }
 
 /** A form with its pinned submit button. Leaving it with unsaved changes asks first. */
@@ -19,6 +21,7 @@ export function FormScreen({
   submitLabel,
   submission,
   headerActions,
+  showsTimeZone,
   children,
 }: FormScreenProps) {
   return (
@@ -33,6 +36,7 @@ export function FormScreen({
         />
       }
     >
+      {showsTimeZone ? <TimeZoneNote /> : null}
       <FormScrollView rejectionCount={submission.rejectionCount}>
         {children}
       </FormScrollView>
