@@ -12,22 +12,24 @@ import {
   Column,
   FormScrollView,
   FormTextField,
-  Logo,
+  LinkButton,
   Notice,
   Screen,
-  Text,
 } from '../../components';
+import { IllustratedHeading } from '../../components/headers/IllustratedHeading';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { formatApiError } from '../../i18n/errorMessages';
+import type { ScreenProps } from '../../navigation/types';
 import { selectIsSessionExpired } from '../../redux/sessionSlice';
 import { signIn } from '../../redux/sessionThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/typedHooks';
 import { spacing } from '../../themes';
 import { emailSchema, passwordSchema } from '../../utils/fieldSchemas';
+import { WelcomeIllustration } from './WelcomeIllustration';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
@@ -53,17 +55,12 @@ export function SignInScreen() {
     <Screen>
       <FormScrollView rejectionCount={submission.rejectionCount}>
         <Column gap="lg" style={styles.form}>
-          <Column centered gap="xl" style={styles.heading}>
-            <Logo />
-            <Column centered>
-              <Text role="heading" variant="title" align="center">
-                {t('auth.signIn.title')}
-              </Text>
-              <Text color="textSecondary" align="center">
-                {t('auth.signIn.subtitle')}
-              </Text>
-            </Column>
-          </Column>
+          <IllustratedHeading
+            title={t('auth.signIn.title')}
+            subtitle={t('auth.signIn.subtitle')}
+          >
+            <WelcomeIllustration />
+          </IllustratedHeading>
           {isSessionExpired && !rejectionMessage ? (
             <Notice
               icon={Clock}
@@ -103,6 +100,14 @@ export function SignInScreen() {
             requiresConnection
             onPress={submission.submitForm}
           />
+          <LinkButton
+            label={t('auth.signIn.forgotPassword')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', {
+                email: form.getValues('email'),
+              })
+            }
+          />
         </Column>
       </FormScrollView>
     </Screen>
@@ -110,6 +115,12 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-  heading: { paddingBottom: spacing.lg },
+  form: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 420,
+    paddingHorizontal: spacing.lg,
+  },
 });

@@ -22,7 +22,6 @@ const roomsApi = api.injectEndpoints({
       { id: string } & QueryParams<'getRoomImpact'>
     >({
       query: ({ id, ...params }) => ({ url: `/rooms/${id}/impact`, params }),
-      providesTags: ['bookings'],
     }),
     createRoom: build.mutation<Room, CreateArgs<Schemas['CreateRoomRequest']>>({
       query: args => buildCreateRequest('/rooms', args),
@@ -38,7 +37,7 @@ const roomsApi = api.injectEndpoints({
 export const {
   useListRoomsQuery,
   usePreviewSlotsQuery,
-  useGetRoomImpactQuery,
+  useLazyGetRoomImpactQuery,
   useCreateRoomMutation,
   useUpdateRoomMutation,
 } = roomsApi;

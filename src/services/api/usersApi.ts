@@ -53,7 +53,7 @@ const usersApi = api.injectEndpoints({
         params: { dryRun },
         file,
       }),
-      invalidatesTags: ['users'],
+      invalidatesTags: result => (result?.applied ? ['users'] : []),
     }),
   }),
 });
