@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon, Touchable, type IconComponent } from '../components';
 import { createThemedStyles, radii, sizes, useTheme } from '../themes';
 import { TabButton } from './TabButton';
-import type { StackParams } from './types';
 
 const BAR_HEIGHT = 58;
 const CENTER_BUTTON_SIZE = 2 * sizes.tabButtonOverhang;
@@ -15,7 +14,7 @@ interface CurvedTabBarProps extends BottomTabBarProps {
   centerButton: {
     icon: IconComponent;
     labelKey: 'newCheckIn' | 'bookRoom';
-    route: keyof StackParams;
+    route: 'NewCheckIn' | 'FindRoom';
   };
 }
 

@@ -1,10 +1,16 @@
-import type { PropsWithChildren } from 'react';
-import type { StyleProp, ViewProps, ViewStyle } from 'react-native';
-import Ripple from 'react-native-material-ripple';
-import { useReducedMotion } from 'react-native-reanimated';
-import { MOTION_DURATION_MS, radii, useTheme } from '../../themes';
+import { useState, type PropsWithChildren } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { radii } from '../../themes';
+import { Ripple } from './Ripple';
 
-export interface TouchableProps
+interface TouchableProps
   extends
     PropsWithChildren,
     Pick<
@@ -30,20 +36,47 @@ export function Touchable({
   role = 'button',
   radius = 'card',
   style,
+  children,
   ...props
 }: TouchableProps) {
-  const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const [rippleCenter, setRippleCenter] = useState<{
+    left: number;
+    top: number;
+  } | null>(null);
+  const borderRadius = radii[radius];
+
+  const handlePress = ({ nativeEvent }: GestureResponderEvent) => {
+    // A screen reader's activation has no location.
+    const { locationX = 0, locationY = 0 } = nativeEvent;
+    setRippleCenter({ left: locationX, top: locationY });
+    onPress();
+  };
+
   return (
-    <Ripple
+    <Pressable
       role={role}
-      rippleColor={colors.textPrimary}
-      rippleOpacity={isMotionReduced ? 0 : 0.2}
-      rippleDuration={MOTION_DURATION_MS}
-      rippleContainerBorderRadius={radii[radius]}
-      style={[{ borderRadius: radii[radius] }, style]}
-      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.touchable,
+        { borderRadius },
+        style,
+        pressed && styles.pressed,
+      ]}
+      onPress={handlePress}
       {...props}
-    />
+    >
+      {children}
+      {rippleCenter ? (
+        <Ripple
+          center={rippleCenter}
+          borderRadius={borderRadius}
+          onEnd={() => setRippleCenter(null)}
+        />
+      ) : null}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  touchable: { pointerEvents: 'box-only' },
+  pressed: { opacity: 0.8 },
+});
