@@ -96,7 +96,7 @@ function List<Data, Item>({
           />
         ) : null
       }
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={[styles.content, useContentPadding()]}
       keyboardShouldPersistTaps="handled"
       // At the top, a new first row should come into view.
       maintainVisibleContentPosition={{ disabled: isAtTop || !anchorsScroll }}
@@ -130,5 +130,6 @@ function useNextPageRequest({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   spinner: { padding: spacing.lg },
 });
