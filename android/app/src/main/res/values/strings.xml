@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Foyer</string>
+    <string name="app_name" translatable="false">Foyer</string>
 </resources>
