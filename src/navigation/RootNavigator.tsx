@@ -23,8 +23,6 @@ import { visitRoutes } from './routes/visitRoutes';
 import { Stack } from './Stack';
 import { EmployeeTabs, HrTabs } from './Tabs';
 
-const SCREEN_OPTIONS = { headerShown: false };
-
 /** An employee's navigator does not have the HR routes at all. */
 const ROUTES_BY_ROLE: Record<Role, React.ReactNode> = {
   employee: (
@@ -50,6 +48,10 @@ export function RootNavigator() {
   const { colors, colorScheme } = useTheme();
   const user = useAppSelector(selectCurrentUser);
   const mustChangePassword = useAppSelector(selectMustChangePassword);
+  const screenOptions = {
+    headerShown: false,
+    statusBarStyle: colorScheme === 'dark' ? 'light' : 'dark',
+  } as const;
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     // The key discards the navigation history when the user or the role changes.
@@ -62,14 +64,14 @@ export function RootNavigator() {
     >
       {user ? (
         <CurrentUserContext value={user}>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Navigator screenOptions={screenOptions}>
             {mustChangePassword
               ? firstPasswordRoutes
               : ROUTES_BY_ROLE[user.role]}
           </Stack.Navigator>
         </CurrentUserContext>
       ) : (
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={screenOptions}>
           {signedOutRoutes}
         </Stack.Navigator>
       )}
