@@ -20,7 +20,6 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
   return (
     <Screen header={<ScreenHeader title={t('admin.title')} />}>
       <ScrollContent>
-        <SetupCard />
         {MENU_ITEMS.map(({ key, icon, route }) => (
           <AdminCard
             key={key}
@@ -30,6 +29,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>) {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        <SetupCard />
       </ScrollContent>
     </Screen>
   );

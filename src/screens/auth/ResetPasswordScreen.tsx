@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -34,6 +35,7 @@ export function ResetPasswordScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [resetPassword] = useResetPasswordMutation();
+  const [resendCount, setResendCount] = useState(0);
   const form = useForm({
     resolver: zodResolver(resetSchema),
     defaultValues: { code: '', newPassword: '' },
@@ -60,6 +62,12 @@ export function ResetPasswordScreen({
   });
   const newPasswordProps = useNewPasswordProps(submission);
 
+  function clearCode() {
+    form.resetField('code');
+    // CodeField keeps its own text, so only a new key clears it.
+    setResendCount(resendCount + 1);
+  }
+
   return (
     <AuthForm
       header={<ScreenHeader title={t('auth.forgotPassword.header')} />}
@@ -74,6 +82,7 @@ export function ResetPasswordScreen({
         name="code"
         render={({ field, fieldState }) => (
           <CodeField
+            key={resendCount}
             ref={field.ref}
             label={t('auth.resetPassword.code')}
             error={fieldState.error?.message}
@@ -84,17 +93,23 @@ export function ResetPasswordScreen({
       />
       <FormTextField form={form} name="newPassword" {...newPasswordProps} />
       <Column centered>
-        <ResendButton email={email} />
+        <ResendButton email={email} onResent={clearCode} />
       </Column>
     </AuthForm>
   );
 }
 
-function ResendButton({ email }: { email: string }) {
+interface ResendButtonProps {
+  email: string;
+  onResent(): void;
+}
+
+function ResendButton({ email, onResent }: ResendButtonProps) {
   const { t } = useTranslation();
   const [requestPasswordCode] = useRequestPasswordCodeMutation();
   const { runWrite, isWriting } = useWrite({
     write: () => requestPasswordCode({ email }).unwrap(),
+    onSuccess: onResent,
     successMessage: t('auth.resetPassword.resent'),
   });
   return (

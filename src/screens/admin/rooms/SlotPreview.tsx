@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -49,7 +50,7 @@ export function SlotPreview({ control }: { control: RoomFormControl }) {
   );
 }
 
-function SlotGrid({ slots }: { slots: TimeRange[] }) {
+const SlotGrid = memo(({ slots }: { slots: TimeRange[] }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMinute, formatTimeRange } = useFormatters();
@@ -80,7 +81,7 @@ function SlotGrid({ slots }: { slots: TimeRange[] }) {
       </View>
     </Card>
   );
-}
+});
 
 const CELL_PADDING = 3;
 

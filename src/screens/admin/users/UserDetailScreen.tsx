@@ -76,7 +76,6 @@ function UserDetails({ user }: { user: User }) {
   const { formatDate, getDayKey } = useFormatters();
   return (
     <>
-      <UserHeading user={user} />
       {user.active ? null : (
         <Notice
           icon={UserRoundX}
@@ -84,6 +83,7 @@ function UserDetails({ user }: { user: User }) {
           message={t('admin.users.deactivatedNotice')}
         />
       )}
+      <UserHeading user={user} />
       <ListCard>
         <DetailRow
           icon={Mail}
