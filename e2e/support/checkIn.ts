@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton, getInput, getSheet } from './actions.ts';
-import { SAMPLE_PNG } from './ApiClient.ts';
+import type { Schemas } from '../../src/services/api/types.ts';
+import { getButton, getInput, getSheet, signIn } from './actions.ts';
+import { SAMPLE_PNG, type ApiClient } from './ApiClient.ts';
 
 /** The visitor that `ApiClient.createVisitor` creates by default. */
 export const SAMPLE_VISITOR = {
@@ -63,6 +64,18 @@ export async function openNewCheckIn(page: Page) {
   await expect(getInput(page, 'Phone')).toBeFocused();
 }
 
+/** Signs in as HR and opens New Check-in. */
+export async function startCheckIn(page: Page) {
+  await signIn(page, 'hr');
+  await openNewCheckIn(page);
+}
+
+/** Types the sample visitor's number and accepts the offer. */
+export async function selectExistingVisitor(page: Page) {
+  await getInput(page, 'Phone').fill(SAMPLE_VISITOR.phone);
+  await getButton(page, 'Use existing visitor').click();
+}
+
 export function selectPurpose(page: Page, purpose: string): Promise<void> {
   return page.getByRole('radio', { name: purpose, exact: true }).click();
 }
@@ -122,4 +135,21 @@ export async function checkInNewVisitor(page: Page, fields?: VisitorFields) {
   await openNewCheckIn(page);
   await fillCheckInForm(page, fields);
   await submitCheckIn(page);
+}
+
+export async function listVisitors(hrApi: ApiClient) {
+  const { items } = await hrApi.requestJson<Schemas['VisitorPage']>(
+    'GET',
+    '/visitors',
+  );
+  return items;
+}
+
+/** Returns the visits, newest first. */
+export async function listVisits(hrApi: ApiClient) {
+  const { items } = await hrApi.requestJson<Schemas['VisitPage']>(
+    'GET',
+    '/visits',
+  );
+  return items;
 }

@@ -67,7 +67,9 @@ export function CheckInFields({
             onEdit={expandFields}
           />
         ) : (
-          <PhoneField autoFocus={!existingVisitor && !guest} />
+          <PhoneField
+            autoFocus={!existingVisitor && !guest?.phone && !guest?.email}
+          />
         )}
       </Column>
       <VisitorOffer

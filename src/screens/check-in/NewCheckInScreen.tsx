@@ -63,7 +63,6 @@ export function NewCheckInScreen({
       offerRef.current?.closeOffer();
       return saveCheckIn(values);
     },
-    successMessage: t('checkIn.success'),
     onSuccess: visit =>
       navigation.replace('VisitDetail', {
         visitId: visit.id,
@@ -78,6 +77,7 @@ export function NewCheckInScreen({
         title={t('checkIn.title')}
         submitLabel={t('checkIn.submit')}
         submission={submission}
+        showsTimeZone={Boolean(guest)}
       >
         {guest ? <GuestNotice guest={guest} warning={guestWarning} /> : null}
         <CheckInFields

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, Field, LinkButton, Text } from '../../../components';
 import { useGetVisitorNoticeQuery } from '../../../services/api/visitSettingsApi';
 import type { CheckInFormValues } from '../checkInForm';
@@ -22,17 +23,19 @@ export function SignatureField({ paperRef }: { paperRef: PaperRef }) {
   const notice = signedNotice.value ?? noticeQuery.data;
 
   const clearButton = (
-    <LinkButton
-      label={t('checkIn.signature.clear')}
-      accessibilityLabel={t('checkIn.signature.clearLabel')}
-      onPress={() => {
-        strokes.onChange([]);
-        signedNotice.onChange(null);
-      }}
-    />
+    <View style={styles.clearButton}>
+      <LinkButton
+        label={t('checkIn.signature.clear')}
+        accessibilityLabel={t('checkIn.signature.clearLabel')}
+        onPress={() => {
+          strokes.onChange([]);
+          signedNotice.onChange(null);
+        }}
+      />
+    </View>
   );
   return (
-    <Column>
+    <Column gap="md">
       {notice?.text ? (
         <Card>
           <Column gap="xs">
@@ -47,7 +50,7 @@ export function SignatureField({ paperRef }: { paperRef: PaperRef }) {
         label={t('checkIn.signature.label')}
         isRequired
         labelAccessory={notice ? clearButton : null}
-        hint={t('checkIn.signature.hint')}
+        hint={notice ? t('checkIn.signature.hint') : undefined}
         error={fieldState.error?.message}
       >
         {notice ? (
@@ -70,3 +73,8 @@ export function SignatureField({ paperRef }: { paperRef: PaperRef }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the gaps around the label's line.
+  clearButton: { marginVertical: -6 },
+});

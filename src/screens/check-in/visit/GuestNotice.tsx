@@ -1,15 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Column,
-  Icon,
-  Notice,
-  Row,
-  Text,
-  TimeZoneNote,
-} from '../../../components';
+import { Card, Column, Icon, Notice, Row, Text } from '../../../components';
 import { useFormatters } from '../../../hooks/useOfficeTime';
 import type { ExpectedGuest } from '../../../services/api/types';
 import { joinDetails } from '../../../utils/text';
@@ -28,21 +20,18 @@ export function GuestNotice({ guest, warning }: GuestNoticeProps) {
     return <Notice icon={CalendarX} tone="warning" message={warning} />;
   }
   return (
-    <Column gap="sm">
-      <Card tone="info">
-        <Row>
-          <Icon icon={CalendarCheck} color="info" />
-          <Column fill>
-            <Text weight="medium" numberOfLines={2}>
-              {t('checkIn.guest.expected', { title: guest.meetingTitle })}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {joinDetails(formatTimeRange(guest), guest.roomName)}
-            </Text>
-          </Column>
-        </Row>
-      </Card>
-      <TimeZoneNote />
-    </Column>
+    <Card tone="info">
+      <Row>
+        <Icon icon={CalendarCheck} color="info" />
+        <Column fill>
+          <Text weight="medium" numberOfLines={2}>
+            {t('checkIn.guest.expected', { title: guest.meetingTitle })}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {joinDetails(formatTimeRange(guest), guest.roomName)}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
   );
 }

@@ -1,7 +1,7 @@
-import Building from 'lucide-react-native/icons/building';
+import Building from 'lucide-react-native/icons/building-2';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import User from 'lucide-react-native/icons/user';
+import User from 'lucide-react-native/icons/user-round';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components';
