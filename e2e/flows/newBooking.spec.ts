@@ -136,7 +136,7 @@ test('books a nearby slot with the same content after a conflict', async ({
   await getButton(page, 'Book room').click();
   await expect(getText(page, SLOT_TAKEN_MESSAGE)).toBeVisible();
 
-  await getButton(page, '15:00 – 16:00').click();
+  await getButton(page, '15:00 – 16:00, Boardroom').click();
   await expect(getText(page, SLOT_TAKEN_MESSAGE)).toBeHidden();
   await submitBooking(page);
 
@@ -213,6 +213,6 @@ test('books the earliest time in the smallest room that fits', async ({
   await submitBooking(page);
 
   await expect(getMeetingCard(page, 'Release check')).toContainText(
-    'Huddle · 11:00 – 14:00',
+    '11:00 – 14:00 · Huddle',
   );
 });

@@ -114,6 +114,24 @@ test('filters rooms by seats', async ({ page, hrApi }) => {
   await expect(getText(page, 'Huddle')).toBeHidden();
 });
 
+test('mounts only the rooms near the viewport, of 50', async ({
+  page,
+  hrApi,
+}) => {
+  for (let roomNumber = 101; roomNumber <= 150; roomNumber += 1) {
+    await hrApi.createRoom({ name: `Room ${roomNumber}`, slotMinutes: 15 });
+  }
+  await openSchedule(page);
+  await getText(page, 'Room 101').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    expect(await getText(page, 'Room 150').isVisible()).toBe(true);
+  }).toPass();
+
+  expect(await getText(page, /^Room \d+$/).count()).toBeLessThan(20);
+});
+
 test('leads HR from an empty schedule to the room form', async ({ page }) => {
   await openSchedule(page, 'hr');
 

@@ -91,7 +91,7 @@ test('new booking with taken times', async ({ page, hrApi, inspectScreen }) => {
   await expect(getText(page, 'Nearest free slots')).toBeVisible();
   await inspectScreen('new-booking-slot-taken');
 
-  await getButton(page, '15:00 – 16:00').click();
+  await getButton(page, '15:00 – 16:00, Boardroom').click();
   await repeatWeekly(page, '2027-01-29');
   await getButton(page, /^Repeat until: /).click();
   await page.getByRole('switch').click();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, ConfirmSheet } from '../../components';
+import { ConfirmSheet, SegmentedControl } from '../../components';
 import { useWrite } from '../../hooks/useWrite';
 import { useCancelBookingMutation } from '../../services/api/bookingsApi';
 import type { Booking } from '../../services/api/types';
@@ -41,7 +41,7 @@ export function CancelMeetingSheet({
       onClose={onClose}
     >
       {booking.seriesId ? (
-        <ChipGroup
+        <SegmentedControl
           label={t('meetings.cancel.scope')}
           options={SCOPES.map(value => ({
             value,

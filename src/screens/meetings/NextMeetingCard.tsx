@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import DoorOpen from 'lucide-react-native/icons/door-open';
+import Clock from 'lucide-react-native/icons/clock';
 import UserCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import {
@@ -60,8 +60,10 @@ export function NextMeetingCard({ booking }: { booking: Booking }) {
           {title}
         </Text>
         <Row gap="sm">
-          <Icon icon={DoorOpen} color={color} size={18} />
-          <Text color={color}>{joinDetails(roomName, timeRange)}</Text>
+          <Icon icon={Clock} color={color} size={18} />
+          <Text color={color} numberOfLines={2}>
+            {joinDetails(timeRange, roomName)}
+          </Text>
         </Row>
         {arrivals ? (
           <Row gap="sm">

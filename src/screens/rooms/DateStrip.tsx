@@ -67,6 +67,7 @@ export function DateStrip({ value, minDate, onChange }: DateSelectorProps) {
         initialScrollIndex={initialIndex}
         windowSize={3}
         contentContainerStyle={styles.days}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       />
     </View>

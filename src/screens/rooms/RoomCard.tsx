@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Column, Row, Text } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Column, Text } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Slot } from '../../services/api/types';
 import { spacing } from '../../themes';
@@ -15,7 +15,7 @@ export const RoomCard = memo(function RoomCardContent(props: SlotRowProps) {
   const { room, slots } = props.schedule;
   return (
     <Card style={styles.card}>
-      <Row wrap style={styles.header}>
+      <View style={styles.header}>
         <Column style={styles.name}>
           <Text role="heading" variant="heading" numberOfLines={1}>
             {room.name}
@@ -28,7 +28,7 @@ export const RoomCard = memo(function RoomCardContent(props: SlotRowProps) {
           </Text>
         </Column>
         <AvailabilityText slots={slots} />
-      </Row>
+      </View>
       <SlotRow {...props} />
     </Card>
   );
@@ -52,6 +52,12 @@ function AvailabilityText({ slots }: { slots: Slot[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + 2, paddingHorizontal: 0 },
-  header: { rowGap: 0, columnGap: spacing.sm, paddingHorizontal: CARD_INSET },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: CARD_INSET,
+  },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 148 },
 });

@@ -2,16 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Text, Touchable } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Slot } from '../../services/api/types';
-import {
-  createThemedStyles,
-  getTint,
-  spacing,
-  type ColorName,
-} from '../../themes';
+import { createThemedStyles, getTint, type ColorName } from '../../themes';
 
 const SLOT_PADDING = 10;
 
-const TEXT_COLORS: Record<Slot['status'], ColorName> = {
+const TEXT_COLORS: Record<Slot['status'] | 'selected', ColorName> = {
+  selected: 'accentText',
   free: 'textPrimary',
   booked: 'info',
   ongoing: 'onPrimary',
@@ -22,6 +18,7 @@ interface SlotButtonProps {
   roomName: string;
   slot: Slot;
   width: number;
+  isSelected: boolean;
   disabled: boolean;
   onPress(): void;
 }
@@ -30,15 +27,19 @@ export function SlotButton({
   roomName,
   slot,
   width,
+  isSelected,
   disabled,
   onPress,
 }: SlotButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMinute, formatTimeRange } = useFormatters();
-  const { status } = slot;
+  const status =
+    isSelected && slot.status === 'free' ? 'selected' : slot.status;
   const statusLabel =
-    status === 'free' ? t('rooms.free') : t(`meetings.status.${status}`);
+    status === 'free' || status === 'selected'
+      ? t(`rooms.${status}`)
+      : t(`meetings.status.${status}`);
   const textProps = {
     color: TEXT_COLORS[status],
     numberOfLines: 1,
@@ -64,11 +65,16 @@ export function SlotButton({
 
 const useStyles = createThemedStyles(colors => ({
   slot: { padding: SLOT_PADDING },
-  // The border replaces one point of the padding.
+  // A border replaces part of the padding, so that all slots are equally high.
   free: {
     padding: SLOT_PADDING - 1,
     borderWidth: 1,
     borderColor: colors.textSecondary,
+  },
+  selected: {
+    padding: SLOT_PADDING - 2,
+    borderWidth: 2,
+    borderColor: colors.accentText,
   },
   booked: { backgroundColor: getTint(colors.info) },
   ongoing: { backgroundColor: colors.primary },

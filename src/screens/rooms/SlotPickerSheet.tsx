@@ -67,6 +67,7 @@ export function SlotPickerSheet({
         emptyState={
           <EmptyState icon={DoorOpen} message={t('rooms.form.noRooms')} />
         }
+        selection={date === current.date ? current : undefined}
         isSlotEnabled={isSlotFree}
         onSlotPress={selectSlot}
       />

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { RoomSchedule, Slot } from '../../services/api/types';
 import { SlotButton } from './SlotButton';
+import type { Reservation } from './slots';
 import { useScaledWidth } from './useScaledWidth';
 
 const SLOT_WIDTH_24_HOUR = 76;
@@ -15,6 +16,8 @@ export const CARD_INSET = 14;
 
 export interface SlotRowProps {
   schedule: RoomSchedule;
+  /** A reservation on the schedule's date, whose slots are marked. */
+  selection?: Reservation;
   isSlotEnabled(slot: Slot): boolean;
   onSlotPress(slot: Slot, schedule: RoomSchedule): void;
 }
@@ -22,6 +25,7 @@ export interface SlotRowProps {
 /** A room's slots. The row stays at the current time until the user drags it. */
 export function SlotRow({
   schedule,
+  selection,
   isSlotEnabled,
   onSlotPress,
 }: SlotRowProps) {
@@ -33,7 +37,7 @@ export function SlotRow({
       ? SLOT_WIDTH_24_HOUR
       : SLOT_WIDTH_12_HOUR,
   );
-  // The latest past slot stays in view, to show where the day has got to.
+  // The latest past slot stays in view, before the current one.
   const pastSlotCount = slots.filter(slot => slot.status === 'past').length;
   const currentOffset = Math.max(0, pastSlotCount - 1) * (slotWidth + SLOT_GAP);
 
@@ -49,6 +53,7 @@ export function SlotRow({
       ref={scrollRef}
       horizontal
       contentContainerStyle={styles.slots}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={scrollToCurrentTime}
       onScrollBeginDrag={() => setWasDragged(true)}
@@ -60,6 +65,11 @@ export function SlotRow({
           roomName={room.name}
           slot={slot}
           width={slotWidth}
+          isSelected={
+            selection?.roomId === room.id &&
+            slot.startMin < selection.endMin &&
+            slot.endMin > selection.startMin
+          }
           disabled={!isSlotEnabled(slot)}
           onPress={() => onSlotPress(slot, schedule)}
         />

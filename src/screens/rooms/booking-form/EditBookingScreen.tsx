@@ -39,6 +39,7 @@ export function EditBookingScreen({
       title={t(moveTarget ? 'meetings.move.title' : 'meetings.detail.edit')}
       submitLabel={t('rooms.form.save')}
       submission={{ ...submission, isDirty }}
+      showsTimeZone
     >
       {booking.seriesId ? (
         <Notice

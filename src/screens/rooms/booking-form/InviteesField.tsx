@@ -2,7 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, Row, Text, UserPickerSheet } from '../../../components';
+import {
+  Button,
+  Column,
+  Field,
+  Row,
+  Text,
+  UserPickerSheet,
+} from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import type { Person } from '../../../services/api/types';
 import {
@@ -64,7 +71,7 @@ export function InviteesField({ form, rooms, booking }: BookingFieldProps) {
     fill: true,
   } as const;
   return (
-    <>
+    <Column gap="sm">
       <Field
         label={t('rooms.members.title')}
         labelAccessory={
@@ -74,18 +81,6 @@ export function InviteesField({ form, rooms, booking }: BookingFieldProps) {
         }
         error={error}
       >
-        <Row gap="sm" wrap>
-          <Button
-            label={t('rooms.members.add')}
-            onPress={() => setIsPickerOpen(true)}
-            {...addButtonProps}
-          />
-          <Button
-            label={t('rooms.guest.add')}
-            onPress={() => setEditedGuestIndex(guests.length)}
-            {...addButtonProps}
-          />
-        </Row>
         {inviteeCount > 0 ? (
           <InviteeList
             invitees={field.value}
@@ -96,6 +91,18 @@ export function InviteesField({ form, rooms, booking }: BookingFieldProps) {
           />
         ) : null}
       </Field>
+      <Row gap="sm" wrap>
+        <Button
+          label={t('rooms.members.add')}
+          onPress={() => setIsPickerOpen(true)}
+          {...addButtonProps}
+        />
+        <Button
+          label={t('rooms.guest.add')}
+          onPress={() => setEditedGuestIndex(guests.length)}
+          {...addButtonProps}
+        />
+      </Row>
       {isPickerOpen ? (
         <UserPickerSheet
           title={t('rooms.members.title')}
@@ -124,6 +131,6 @@ export function InviteesField({ form, rooms, booking }: BookingFieldProps) {
           onClose={() => setEditedGuestIndex(null)}
         />
       )}
-    </>
+    </Column>
   );
 }

@@ -78,6 +78,7 @@ export function NewBookingScreen({
       title={t('rooms.form.newTitle')}
       submitLabel={t('rooms.form.book')}
       submission={submission}
+      showsTimeZone
     >
       <BookingFields form={form} rooms={rooms} />
       {takenDates.length > 0 ? (

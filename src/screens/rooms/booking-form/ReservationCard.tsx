@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, Icon, Row, Text, Touchable } from '../../../components';
 import { useFormatters } from '../../../hooks/useOfficeTime';
+import { spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/text';
 import type { Reservation } from '../slots';
 
@@ -32,7 +33,7 @@ export function ReservationCard({
     >
       <Card tone={tone}>
         <Row gap="sm">
-          <Row fill wrap style={styles.texts}>
+          <View style={styles.texts}>
             <Column style={styles.room}>
               <Text variant="heading" numberOfLines={2}>
                 {room}
@@ -48,7 +49,7 @@ export function ReservationCard({
             <Text variant="heading" color={tone}>
               {time}
             </Text>
-          </Row>
+          </View>
           <Icon icon={ChevronDown} color="textSecondary" size={18} />
         </Row>
       </Card>
@@ -57,6 +58,12 @@ export function ReservationCard({
 }
 
 const styles = StyleSheet.create({
-  texts: { rowGap: 0 },
-  room: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  room: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
 });
