@@ -1,13 +1,19 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, LinkButton, SectionHeader } from '../../components';
+import {
+  EmptyState,
+  LinkButton,
+  Notice,
+  SectionHeader,
+} from '../../components';
 import { useFormatters, useToday } from '../../hooks/useOfficeTime';
 import type { Visit } from '../../services/api/types';
 import { GroupHeading } from '../visits/GroupHeading';
 import { groupVisitsByDay } from '../visits/visitGroups';
 import { VisitRow } from '../visits/VisitRow';
 import { useHomeNavigation } from './useHomeNavigation';
+import { useSetupSteps } from './useSetupSteps';
 
 export function RecentVisits({ visits }: { visits: Visit[] }) {
   const { t } = useTranslation();
@@ -19,7 +25,7 @@ export function RecentVisits({ visits }: { visits: Visit[] }) {
     return (
       <>
         <SectionHeader title={t('dashboard.recent.title')} />
-        <EmptyState icon={ClipboardPen} message={t('visits.empty.all')} />
+        <NoVisitsMessage />
       </>
     );
   }
@@ -44,5 +50,17 @@ export function RecentVisits({ visits }: { visits: Visit[] }) {
         </Fragment>
       ))}
     </>
+  );
+}
+
+/** Below the setup card, an illustration would push the message off the screen. */
+function NoVisitsMessage() {
+  const { t } = useTranslation();
+  const { needsSetup } = useSetupSteps();
+  const message = t('visits.empty.all');
+  return needsSetup ? (
+    <Notice icon={ClipboardPen} tone="accentText" message={message} />
+  ) : (
+    <EmptyState icon={ClipboardPen} message={message} />
   );
 }

@@ -4,20 +4,15 @@ import Users from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, MenuRow, Text } from '../../components';
-import { getPageItems } from '../../services/api/requests';
-import { useListRoomsQuery } from '../../services/api/roomsApi';
-import { useListUsersInfiniteQuery } from '../../services/api/usersApi';
+import { useSetupSteps } from './useSetupSteps';
 
 /** The steps that a new office has yet to take. Renders nothing once it has a room and a second user. */
 export function SetupCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: rooms } = useListRoomsQuery({});
-  const { data: users } = useListUsersInfiniteQuery({ q: '' });
-  const needsRoom = rooms?.items.length === 0;
-  const needsColleague = users !== undefined && getPageItems(users).length < 2;
+  const { needsRoom, needsColleague, needsSetup } = useSetupSteps();
 
-  if (!needsRoom && !needsColleague) {
+  if (!needsSetup) {
     return null;
   }
   return (

@@ -5,7 +5,6 @@ import { Column, ListCard, PersonRow, Text, Touchable } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Visitor } from '../../services/api/types';
 import { arePropsEqual } from '../../utils/equality';
-import { joinDetails } from '../../utils/text';
 
 function VisitorCard({ visitor }: { visitor: Visitor }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ function VisitorCard({ visitor }: { visitor: Visitor }) {
       <ListCard>
         <PersonRow
           name={visitor.name}
-          detail={joinDetails(visitor.phone, visitor.company)}
+          detail={[visitor.phone, visitor.company].filter(Boolean).join('\n')}
         >
           <Column>
             <Text variant="label" align="right">

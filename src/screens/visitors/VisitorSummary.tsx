@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Column, SectionHeader, Text } from '../../components';
+import { Avatar, Column, SectionHeader } from '../../components';
+import { IllustratedHeading } from '../../components/headers/IllustratedHeading';
 import type { Visitor } from '../../services/api/types';
 import { spacing } from '../../themes';
 import { ImageThumbnails } from '../visits/ImageThumbnails';
@@ -11,20 +12,13 @@ import { VisitorDetails } from './VisitorDetails';
 export function VisitorSummary({ visitor }: { visitor: Visitor }) {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" style={styles.section}>
-      <Column centered gap="sm" style={styles.section}>
+    <Column gap="sm" style={styles.summary}>
+      <IllustratedHeading
+        title={visitor.name || t('common.anonymizedVisitor')}
+        subtitle={visitor.company ?? ''}
+      >
         <Avatar name={visitor.name} size={84} />
-        <Column style={styles.names}>
-          <Text role="heading" variant="title" align="center">
-            {visitor.name || t('common.anonymizedVisitor')}
-          </Text>
-          {visitor.company ? (
-            <Text color="textSecondary" align="center">
-              {visitor.company}
-            </Text>
-          ) : null}
-        </Column>
-      </Column>
+      </IllustratedHeading>
       <VisitorDetails visitor={visitor} />
       {visitor.idPhotoPath ? (
         <ImageThumbnails idPhotoPath={visitor.idPhotoPath} />
@@ -38,6 +32,5 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingBottom: spacing.sm },
-  names: { alignSelf: 'stretch' },
+  summary: { paddingBottom: spacing.sm },
 });

@@ -57,6 +57,8 @@ export function EditClockOutSheet({ visit, onClose }: EditClockOutSheetProps) {
   });
   const selection = field.value;
   const clockIn = getOfficeTime(visit.clockIn, timeZone);
+  // Saving the stored time again would drop its seconds and add an audit line.
+  const isUnchanged = visit.clockOut !== undefined && !submission.isDirty;
 
   return (
     <FormSheet
@@ -65,7 +67,9 @@ export function EditClockOutSheet({ visit, onClose }: EditClockOutSheetProps) {
         date: formatDate(clockIn.date, 'long'),
         time: formatMinute(clockIn.minute),
       })}
-      submission={submission}
+      submission={
+        isUnchanged ? { ...submission, submitForm: onClose } : submission
+      }
       onClose={onClose}
     >
       <DateField

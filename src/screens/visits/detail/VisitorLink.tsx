@@ -39,7 +39,9 @@ export function VisitorLink({ visitor }: { visitor: Visitor }) {
           <Text variant="title" numberOfLines={3}>
             {name}
           </Text>
-          <Text color="textSecondary">{details}</Text>
+          <Text color="textSecondary" numberOfLines={2}>
+            {details}
+          </Text>
         </Column>
         <Icon icon={ChevronRight} color="textSecondary" />
       </Row>
