@@ -8,7 +8,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
 import { ScheduleScreen } from '../screens/rooms/ScheduleScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
-import { visitsApi } from '../services/api/visitsApi';
+import { useGetRollCallQuery } from '../services/api/visitsApi';
 import { CurvedTabBar } from './CurvedTabBar';
 import type { TabParams } from './types';
 
@@ -40,7 +40,10 @@ function renderEmployeeTabBar(props: BottomTabBarProps) {
 
 export function HrTabs() {
   // Keeps the evacuation list current and stored, whether or not Roll call was ever opened.
-  visitsApi.endpoints.getRollCall.useQuerySubscription();
+  // Selecting `hasEntry` re-renders after a cache reset, which subscribes again.
+  useGetRollCallQuery(undefined, {
+    selectFromResult: ({ requestId }) => ({ hasEntry: Boolean(requestId) }),
+  });
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderHrTabBar}>
       <Tab.Screen name="Home" component={DashboardScreen} />
