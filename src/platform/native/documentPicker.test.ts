@@ -42,15 +42,13 @@ beforeEach(() => {
   resetFileSystem();
   storedFiles.set('/copies/Staff list.csv', 'rows');
   jest.mocked(pick).mockResolvedValue([DOCUMENT]);
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: DOCUMENT.uri,
-        localUri: 'file:///copies/Staff%20list.csv',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: DOCUMENT.uri,
+      localUri: 'file:///copies/Staff%20list.csv',
+    },
+  ]);
 });
 
 test('returns a copy of the document', async () => {
