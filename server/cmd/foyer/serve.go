@@ -2,15 +2,19 @@ package main
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
-	"net"
+	"os"
+	"runtime/debug"
+
+	"github.com/spf13/cobra"
 
 	"foyer/server/internal/app"
 	"foyer/server/internal/config"
-
-	"github.com/spf13/cobra"
 )
+
+// defaultMemoryLimitBytes is the Go runtime's soft limit. It keeps the process below 256 MiB while
+// the largest images are decoded.
+const defaultMemoryLimitBytes = 180 << 20
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -24,6 +28,9 @@ func newServeCommand() *cobra.Command {
 }
 
 func runServer(ctx context.Context, logger *slog.Logger) error {
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err
@@ -36,10 +43,6 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 		if err != nil {
 			return err
 		}
-		listener, err := net.Listen("tcp", settings.ListenAddress)
-		if err != nil {
-			return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
-		}
-		return server.Serve(ctx, listener)
+		return server.ListenAndServe(ctx, settings.ListenAddress)
 	})
 }

@@ -3,13 +3,14 @@ package app
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net"
 	"net/http"
 	"time"
 
-	"foyer/server/internal/jobs"
-
 	"golang.org/x/sync/errgroup"
+
+	"foyer/server/internal/jobs"
 )
 
 const (
@@ -17,6 +18,15 @@ const (
 	idleTimeout       = 2 * time.Minute
 	shutdownTimeout   = 20 * time.Second
 )
+
+// ListenAndServe calls Serve with a TCP listener on address.
+func (a *App) ListenAndServe(ctx context.Context, address string) error {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	return a.Serve(ctx, listener)
+}
 
 // Serve answers requests on listener and runs the jobs and the mail worker. When ctx ends, it closes
 // the event streams and waits for the requests in progress.

@@ -7,15 +7,15 @@ import (
 	"net/http"
 	"path"
 
+	"github.com/labstack/echo/v4"
+
 	"foyer/server/api"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/imagefile"
-
-	"github.com/labstack/echo/v4"
 )
 
 // multipartMemoryBytes is the size above which an upload is buffered on disk and not in memory.
-const multipartMemoryBytes = 1 << 20
+const multipartMemoryBytes = 64 << 10
 
 var errMissingFile = apperror.NewField("file", apperror.Required, "request is not a multipart form with a file part")
 

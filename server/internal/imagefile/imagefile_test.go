@@ -3,6 +3,7 @@ package imagefile_test
 import (
 	"bytes"
 	"context"
+	"encoding/binary"
 	"image"
 	"image/gif"
 	"image/jpeg"
@@ -31,6 +32,21 @@ func encodeJPEG(pixels image.Image) []byte {
 	var content bytes.Buffer
 	lo.Must0(jpeg.Encode(&content, pixels, &jpeg.Options{Quality: 100}))
 	return content.Bytes()
+}
+
+// encodeJPEGHeader returns a JPEG up to its first scan, with one component per byte of componentIDs.
+// The standard encoder writes neither RGB nor CMYK.
+func encodeJPEGHeader(width, height uint16, componentIDs string) []byte {
+	const startOfImage, startOfFrame, startOfScan, bitsPerSample, noSubsampling = 0xD8, 0xC0, 0xDA, 8, 0x11
+	componentCount := byte(len(componentIDs))
+	header := []byte{0xFF, startOfImage, 0xFF, startOfFrame, 0, 8 + 3*componentCount, bitsPerSample}
+	header = binary.BigEndian.AppendUint16(header, height)
+	header = binary.BigEndian.AppendUint16(header, width)
+	header = append(header, componentCount)
+	for _, componentID := range []byte(componentIDs) {
+		header = append(header, componentID, noSubsampling, 0)
+	}
+	return append(header, 0xFF, startOfScan, 0, 2)
 }
 
 func reencodeImage(ctx context.Context, content []byte) (*bytes.Buffer, error) {
@@ -74,9 +90,23 @@ func TestInspectImage_AcceptsAtMost13Megapixels(t *testing.T) {
 	assertFieldCode(t, apperror.TooManyPixels, err)
 }
 
-func TestInspectImage_RejectsWidthAbove65535(t *testing.T) {
-	_, err := imagefile.InspectImage(bytes.NewReader(encodePNG(newBlackImage(65_536, 1))))
+func TestInspectImage_LimitsJPEGPixelsByColorModel(t *testing.T) {
+	for componentIDs, maxWidth := range map[string]uint16{"YUV": 13_000, "RGB": 8_000, "CMYK": 8_000} {
+		t.Run(componentIDs, func(t *testing.T) {
+			_, err := imagefile.InspectImage(bytes.NewReader(encodeJPEGHeader(maxWidth, 1000, componentIDs)))
+			require.NoError(t, err)
 
+			_, err = imagefile.InspectImage(bytes.NewReader(encodeJPEGHeader(maxWidth+1, 1000, componentIDs)))
+			assertFieldCode(t, apperror.TooManyPixels, err)
+		})
+	}
+}
+
+func TestInspectImage_AcceptsWidthOfAtMost65535(t *testing.T) {
+	_, err := imagefile.InspectImage(bytes.NewReader(encodePNG(newBlackImage(65_535, 1))))
+	require.NoError(t, err)
+
+	_, err = imagefile.InspectImage(bytes.NewReader(encodePNG(newBlackImage(65_536, 1))))
 	assertFieldCode(t, apperror.TooManyPixels, err)
 }
 
