@@ -2,10 +2,10 @@ version: '2'
 run:
   allow-parallel-runners: true
 formatters:
-  enable: [gofmt, goimports]
+  enable: [gci, gofmt]
   settings:
-    goimports:
-      local-prefixes: [foyer/server]
+    gci:
+      sections: [standard, default, localmodule]
 linters:
   enable:
     - bodyclose

@@ -5,6 +5,9 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jonboulle/clockwork"
+	"github.com/spf13/cobra"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/app"
@@ -12,9 +15,6 @@ import (
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/postgres"
 	"foyer/server/internal/validation"
-
-	"github.com/jonboulle/clockwork"
-	"github.com/spf13/cobra"
 )
 
 func newCreateUserCommand() *cobra.Command {

@@ -7,10 +7,10 @@ import (
 	"os"
 	"strings"
 
+	"github.com/spf13/cobra"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/userimport"
-
-	"github.com/spf13/cobra"
 )
 
 func newImportUsersCommand() *cobra.Command {

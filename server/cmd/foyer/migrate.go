@@ -4,10 +4,10 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/spf13/cobra"
+
 	"foyer/server/internal/config"
 	"foyer/server/internal/postgres"
-
-	"github.com/spf13/cobra"
 )
 
 func newMigrateCommand() *cobra.Command {

@@ -5,11 +5,11 @@ import (
 	"fmt"
 	"os"
 
-	"foyer/server/api"
-	"foyer/server/internal/validation"
-
 	"github.com/spf13/cobra"
 	"golang.org/x/term"
+
+	"foyer/server/api"
+	"foyer/server/internal/validation"
 )
 
 // readNewPassword reads one line of standard input and applies the API's password rules to it.

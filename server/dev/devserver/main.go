@@ -16,6 +16,8 @@ import (
 	"syscall"
 	"time"
 
+	"golang.org/x/crypto/bcrypt"
+
 	"foyer/server/dev/devclock"
 	"foyer/server/dev/devdatabase"
 	"foyer/server/dev/devqueue"
@@ -23,8 +25,6 @@ import (
 	"foyer/server/dev/seed"
 	"foyer/server/internal/app"
 	"foyer/server/internal/config"
-
-	"golang.org/x/crypto/bcrypt"
 )
 
 type options struct {

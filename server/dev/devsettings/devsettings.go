@@ -7,9 +7,9 @@ import (
 	"path/filepath"
 	"runtime"
 
-	"foyer/server/internal/account"
-
 	"github.com/joho/godotenv"
+
+	"foyer/server/internal/account"
 )
 
 // Login is a test account with its password.

@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"net"
 	"os"
 	"os/signal"
 	"syscall"
@@ -54,9 +53,5 @@ func seedAndServe(ctx context.Context, dependencies app.Dependencies, listenAddr
 	if err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", listenAddress)
-	if err != nil {
-		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
-	}
-	return server.Serve(ctx, listener)
+	return server.ListenAndServe(ctx, listenAddress)
 }

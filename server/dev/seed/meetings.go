@@ -3,9 +3,9 @@ package seed
 import (
 	"context"
 
-	"foyer/server/internal/booking"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/booking"
 )
 
 var sampleRooms = []booking.Room{

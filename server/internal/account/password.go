@@ -8,9 +8,9 @@ import (
 	"strings"
 	"time"
 
-	"foyer/server/internal/apperror"
-
 	"golang.org/x/crypto/bcrypt"
+
+	"foyer/server/internal/apperror"
 )
 
 const (

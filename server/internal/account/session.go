@@ -5,10 +5,10 @@ import (
 	"errors"
 	"time"
 
+	"github.com/golang-jwt/jwt/v5"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/record"
-
-	"github.com/golang-jwt/jwt/v5"
 )
 
 const sessionLifetime = 30 * 24 * time.Hour

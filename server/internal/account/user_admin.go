@@ -4,13 +4,13 @@ import (
 	"context"
 	"strings"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/search"
-
-	"github.com/samber/lo"
 )
 
 var errLastHRUser = apperror.New(apperror.LastHRUser, "the change would leave no active HR user")

@@ -4,10 +4,10 @@ import (
 	"cmp"
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/outbox"
-
-	"github.com/samber/lo"
 )
 
 // ImportStatus is the effect of one row of an import.

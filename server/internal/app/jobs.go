@@ -3,9 +3,9 @@ package app
 import (
 	"time"
 
-	"foyer/server/internal/jobs"
-
 	"github.com/go-co-op/gocron/v2"
+
+	"foyer/server/internal/jobs"
 )
 
 // MailDispatchInterval is the time between two reads of the outbox.

@@ -5,6 +5,8 @@ import (
 	"errors"
 	"log/slog"
 
+	"github.com/jonboulle/clockwork"
+
 	"foyer/server/internal/config"
 	"foyer/server/internal/events"
 	"foyer/server/internal/filestore"
@@ -12,8 +14,6 @@ import (
 	"foyer/server/internal/mail"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/postgres"
-
-	"github.com/jonboulle/clockwork"
 )
 
 // ProductionBcryptCost is the work factor of stored passwords.

@@ -3,13 +3,13 @@ package booking
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 // Input describes a new booking. The caller is its organizer.

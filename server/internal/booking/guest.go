@@ -4,10 +4,10 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 // GuestInput describes a guest. In an edit, ID names the guest to keep and is empty for a new one.

@@ -3,11 +3,11 @@ package booking
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
-
-	"github.com/samber/lo"
 )
 
 // GetMeeting returns a booking as the caller may see it.

@@ -3,9 +3,9 @@ package booking
 import (
 	"context"
 
-	"foyer/server/internal/record"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/record"
 )
 
 // RoomPatch holds the fields to change; nil leaves a field as it is.

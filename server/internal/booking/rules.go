@@ -4,11 +4,11 @@ import (
 	"context"
 	"slices"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
-
-	"github.com/samber/lo"
 )
 
 // maxDaysAhead is how far after today a booking may be.

@@ -5,9 +5,9 @@ import (
 	"context"
 	"slices"
 
-	"foyer/server/internal/officetime"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/officetime"
 )
 
 const (

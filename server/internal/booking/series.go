@@ -5,11 +5,11 @@ import (
 	"errors"
 	"time"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 // Frequency is the interval of a series.

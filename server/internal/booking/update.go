@@ -4,12 +4,12 @@ import (
 	"context"
 	"slices"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/outbox"
-
-	"github.com/samber/lo"
 )
 
 // Patch holds the fields to change; nil leaves a field as it is.
@@ -48,12 +48,10 @@ func (s *Service) UpdateBooking(ctx context.Context, id string, patch Patch) (Me
 		return Meeting{}, err
 	}
 
-	message := s.buildMessage(outbox.BookingUpdated, updated)
-	message.RemovedIDs = lo.Without(listInviteeIDs(previous), listInviteeIDs(updated)...)
 	err = s.Bookings.UpdateBookings(ctx, Update{
 		Bookings:  []Booking{updated},
 		CheckRoom: func(room Room) error { return checkChange(previous, updated, room, now) },
-		Messages:  []outbox.Message{message},
+		Messages:  []outbox.Message{s.buildMessage(outbox.BookingUpdated, updated)},
 	})
 	return s.buildMeeting(ctx, updated, usersByID), convertOverlap(err)
 }
@@ -137,9 +135,4 @@ func checkChange(previous, updated Booking, room Room, now officetime.WallTime) 
 		return apperror.NewField("endMin", apperror.InPast, "endMin %d on %s has passed", updated.EndMin, updated.Date)
 	}
 	return checkEndOnGrid(updated.TimeRange, room.SlotMinutes)
-}
-
-func listInviteeIDs(booking Booking) []string {
-	guestIDs := lo.Map(booking.Guests, func(guest Guest, _ int) string { return guest.ID })
-	return append(guestIDs, booking.MemberIDs...)
 }

@@ -5,12 +5,12 @@ import (
 	"slices"
 	"strings"
 
-	"foyer/server/internal/account"
-	"foyer/server/internal/apperror"
-
 	echojwt "github.com/labstack/echo-jwt/v4"
 	"github.com/labstack/echo/v4"
 	"go.yaml.in/yaml/v3"
+
+	"foyer/server/internal/account"
+	"foyer/server/internal/apperror"
 )
 
 const sessionIDKey = "sessionID"

@@ -3,12 +3,12 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/booking"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) GetBooking(ctx context.Context, request api.GetBookingRequestObject) (api.GetBookingResponseObject, error) {

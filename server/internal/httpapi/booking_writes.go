@@ -3,11 +3,11 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/booking"
 	"foyer/server/internal/officetime"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) CreateBooking(ctx context.Context, request api.CreateBookingRequestObject) (api.CreateBookingResponseObject, error) {

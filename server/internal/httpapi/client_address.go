@@ -4,9 +4,9 @@ import (
 	"context"
 	"net"
 
-	"foyer/server/api"
-
 	"github.com/labstack/echo/v4"
+
+	"foyer/server/api"
 )
 
 type clientAddressKey struct{}

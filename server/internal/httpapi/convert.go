@@ -3,11 +3,11 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 // convertItems never returns nil, so an empty list is encoded as [].

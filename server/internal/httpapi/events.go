@@ -8,11 +8,11 @@ import (
 	"slices"
 	"time"
 
+	"github.com/labstack/echo/v4"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/events"
-
-	"github.com/labstack/echo/v4"
 )
 
 const (

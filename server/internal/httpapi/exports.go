@@ -6,11 +6,11 @@ import (
 	"os"
 	"time"
 
-	"foyer/server/api"
-	"foyer/server/internal/validation"
-
 	"github.com/labstack/echo/v4"
 	"github.com/samber/lo"
+
+	"foyer/server/api"
+	"foyer/server/internal/validation"
 )
 
 const xlsxContentType = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"

@@ -8,15 +8,15 @@ import (
 	"reflect"
 	"time"
 
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/imagefile"
 	"foyer/server/internal/userimport"
 	"foyer/server/internal/validation"
-
-	"github.com/labstack/echo/v4"
-	"github.com/labstack/echo/v4/middleware"
-	"github.com/samber/lo"
 )
 
 // Routes with limits of their own.

@@ -6,11 +6,11 @@ import (
 	"errors"
 	"net/http"
 
-	"foyer/server/api"
-	"foyer/server/internal/apperror"
-
 	"github.com/labstack/echo/v4"
 	"github.com/samber/lo"
+
+	"foyer/server/api"
+	"foyer/server/internal/apperror"
 )
 
 var statusesByCode = map[apperror.Code]int{

@@ -3,10 +3,10 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/booking"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) ListRooms(ctx context.Context, request api.ListRoomsRequestObject) (api.ListRoomsResponseObject, error) {

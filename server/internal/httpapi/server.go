@@ -6,6 +6,9 @@ import (
 	"log/slog"
 	"net"
 
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
@@ -13,9 +16,6 @@ import (
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/report"
 	"foyer/server/internal/visit"
-
-	"github.com/labstack/echo/v4"
-	"github.com/labstack/echo/v4/middleware"
 )
 
 // Server implements every operation of the API contract.

@@ -3,12 +3,12 @@ package httpapi
 import (
 	"net/http"
 
+	"github.com/labstack/echo/v4"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/userimport"
-
-	"github.com/labstack/echo/v4"
 )
 
 func (s *Server) importUsers(c echo.Context) error {

@@ -3,10 +3,10 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) ListUsers(ctx context.Context, request api.ListUsersRequestObject) (api.ListUsersResponseObject, error) {

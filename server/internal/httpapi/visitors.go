@@ -3,10 +3,10 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) ListVisitors(ctx context.Context, request api.ListVisitorsRequestObject) (api.ListVisitorsResponseObject, error) {

@@ -3,12 +3,12 @@ package httpapi
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 func (s *Server) ListVisits(ctx context.Context, request api.ListVisitsRequestObject) (api.ListVisitsResponseObject, error) {

@@ -6,10 +6,10 @@ import (
 	"fmt"
 	"log/slog"
 
+	"github.com/go-co-op/gocron/v2"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/officetime"
-
-	"github.com/go-co-op/gocron/v2"
 )
 
 // Job is scheduled work. Every server instance runs every job, so Run must be idempotent.

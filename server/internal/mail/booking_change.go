@@ -1,10 +1,10 @@
 package mail
 
 import (
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
-
-	"github.com/samber/lo"
 )
 
 type changeKind int

@@ -3,10 +3,10 @@ package mail
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
-
-	"github.com/samber/lo"
 )
 
 // bookingComposer brings a recipient's calendar up to date. It compares each booking with the

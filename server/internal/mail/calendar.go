@@ -3,9 +3,9 @@ package mail
 import (
 	"strings"
 
-	"foyer/server/internal/officetime"
-
 	ics "github.com/arran4/golang-ical"
+
+	"foyer/server/internal/officetime"
 )
 
 // reminderTrigger is 10 minutes before the start.

@@ -5,9 +5,9 @@ import (
 	"context"
 	"fmt"
 
-	"foyer/server/internal/visit"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/visit"
 )
 
 // QueueDigest requests HR's list of the clock-outs that were missed since the previous list.

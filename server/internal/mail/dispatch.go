@@ -5,11 +5,11 @@ import (
 	"crypto/sha256"
 	"fmt"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 const dispatchBatchSize = 500

@@ -28,12 +28,10 @@ const (
 
 // Message holds record IDs only. The mail worker loads the records when it sends.
 type Message struct {
-	ID        string   `gorm:"type:uuid;primaryKey"`
-	Kind      Kind     `gorm:"not null"`
-	RecordIDs []string `gorm:"type:uuid[];serializer:array;not null"`
-	// RemovedIDs are the members and guests that a BookingUpdated change removed.
-	RemovedIDs []string  `gorm:"type:uuid[];serializer:array;not null"`
-	CreatedAt  time.Time `gorm:"not null"`
+	ID        string    `gorm:"type:uuid;primaryKey"`
+	Kind      Kind      `gorm:"not null"`
+	RecordIDs []string  `gorm:"type:uuid[];serializer:array;not null"`
+	CreatedAt time.Time `gorm:"not null"`
 }
 
 // TableName implements GORM's Tabler.

@@ -5,9 +5,9 @@ import (
 	"encoding/base64"
 	"encoding/json"
 
-	"foyer/server/internal/apperror"
-
 	"github.com/google/uuid"
+
+	"foyer/server/internal/apperror"
 )
 
 // DefaultLimit is the page size of a request that names none.

@@ -3,14 +3,14 @@ package postgres
 import (
 	"context"
 
+	"github.com/lib/pq"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
 	"foyer/server/internal/booking"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
-
-	"github.com/lib/pq"
-	"github.com/samber/lo"
-	"gorm.io/gorm"
 )
 
 // BookingRepository implements booking.Repository.

@@ -4,14 +4,14 @@ import (
 	"context"
 	"database/sql"
 
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
 	"foyer/server/internal/booking"
 	"foyer/server/internal/events"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/outbox"
-
-	"github.com/lib/pq"
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 )
 
 // upsertGuestDetails leaves arrived_at, and the cleared details of an anonymized guest, as they are.

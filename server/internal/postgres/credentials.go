@@ -5,12 +5,12 @@ import (
 	"database/sql"
 	"time"
 
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/events"
 	"foyer/server/internal/outbox"
-
-	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 )
 
 // CredentialRepository implements account.CredentialRepository on the owner's pool.

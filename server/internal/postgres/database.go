@@ -9,15 +9,15 @@ import (
 	"math/rand/v2"
 	"time"
 
-	"foyer/server/internal/account"
-	"foyer/server/internal/apperror"
-
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	gormpostgres "gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
+
+	"foyer/server/internal/account"
+	"foyer/server/internal/apperror"
 )
 
 const (

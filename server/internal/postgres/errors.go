@@ -9,11 +9,11 @@ import (
 	"net"
 	"slices"
 
-	"foyer/server/internal/apperror"
-
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
+
+	"foyer/server/internal/apperror"
 )
 
 var (

@@ -7,10 +7,10 @@ import (
 	"log/slog"
 	"time"
 
-	"foyer/server/internal/events"
-
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
+
+	"foyer/server/internal/events"
 )
 
 const (

@@ -4,10 +4,10 @@ import (
 	"context"
 	"database/sql"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/report"
 	"foyer/server/internal/visit"
-
-	"gorm.io/gorm"
 )
 
 func (r ReportRepository) StreamVisitRows(ctx context.Context, query visit.Query, sink report.RowSink[report.VisitRow]) error {

@@ -4,11 +4,11 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/mail"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/outbox"
-
-	"gorm.io/gorm"
 )
 
 // MailRepository implements mail.Repository. Only the owner has privileges on its tables.

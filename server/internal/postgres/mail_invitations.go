@@ -3,11 +3,11 @@ package postgres
 import (
 	"context"
 
-	"foyer/server/internal/booking"
-	"foyer/server/internal/mail"
-
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+
+	"foyer/server/internal/booking"
+	"foyer/server/internal/mail"
 )
 
 func (r MailRepository) ListBookingsByID(ctx context.Context, ids []string) ([]booking.Booking, error) {

@@ -4,12 +4,12 @@ import (
 	"context"
 	"time"
 
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/visit"
-
-	"github.com/lib/pq"
-	"gorm.io/gorm"
 )
 
 // mailDigest records that the clock-outs missed at Deadline have been reported.

@@ -4,15 +4,15 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/pressly/goose/v3"
+	"gorm.io/gorm"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/booking"
 	"foyer/server/internal/mail"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/visit"
 	"foyer/server/migrations"
-
-	"github.com/pressly/goose/v3"
-	"gorm.io/gorm"
 )
 
 var models = []any{

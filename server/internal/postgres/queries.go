@@ -5,10 +5,10 @@ import (
 	"slices"
 	"strings"
 
-	"foyer/server/internal/record"
-
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+
+	"foyer/server/internal/record"
 )
 
 // insertBatchSize keeps an INSERT below PostgreSQL's limit of 65,535 parameters.

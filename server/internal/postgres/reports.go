@@ -6,11 +6,11 @@ import (
 	"database/sql"
 	"slices"
 
-	"foyer/server/internal/report"
-	"foyer/server/internal/visit"
-
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+
+	"foyer/server/internal/report"
+	"foyer/server/internal/visit"
 )
 
 // ReportRepository implements report.Repository.

@@ -3,11 +3,11 @@ package postgres
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/booking"
 	"foyer/server/internal/events"
 	"foyer/server/internal/record"
-
-	"gorm.io/gorm"
 )
 
 // RoomRepository implements booking.RoomRepository.

@@ -4,10 +4,10 @@ import (
 	"context"
 	"time"
 
-	"foyer/server/internal/visit"
-
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+
+	"foyer/server/internal/visit"
 )
 
 // UploadRepository implements visit.UploadRepository.

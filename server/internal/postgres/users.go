@@ -4,13 +4,13 @@ import (
 	"context"
 	"slices"
 
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/events"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
-
-	"github.com/lib/pq"
-	"gorm.io/gorm"
 )
 
 // UserRepository implements account.UserRepository.

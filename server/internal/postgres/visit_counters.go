@@ -4,10 +4,10 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/visit"
-
-	"gorm.io/gorm"
 )
 
 // visitTotal is the single row of office-wide counters.

@@ -4,11 +4,11 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"gorm.io/gorm"
 )
 
 // VisitRepository implements visit.Repository.

@@ -3,11 +3,11 @@ package postgres
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/events"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"gorm.io/gorm"
 )
 
 // VisitSettingsRepository implements visit.SettingsRepository.

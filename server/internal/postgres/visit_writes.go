@@ -4,13 +4,13 @@ import (
 	"context"
 	"errors"
 
+	"gorm.io/gorm"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/booking"
 	"foyer/server/internal/events"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/visit"
-
-	"gorm.io/gorm"
 )
 
 // Writes lock in the order visitor, visit, total, day. Any other order deadlocks under contention.

@@ -4,13 +4,13 @@ import (
 	"context"
 	"time"
 
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
 	"foyer/server/internal/events"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
-	"gorm.io/gorm"
 )
 
 // VisitorRepository implements visit.VisitorRepository.

@@ -2,9 +2,9 @@
 package record
 
 import (
-	"foyer/server/internal/apperror"
-
 	"github.com/google/uuid"
+
+	"foyer/server/internal/apperror"
 )
 
 // NewID returns a time-ordered UUID.

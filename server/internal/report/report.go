@@ -3,11 +3,11 @@ package report
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 const (

@@ -8,10 +8,10 @@ import (
 	"io"
 	"strconv"
 
-	"foyer/server/internal/apperror"
-
 	"github.com/xuri/excelize/v2"
 	"golang.org/x/sync/semaphore"
+
+	"foyer/server/internal/apperror"
 )
 
 const (

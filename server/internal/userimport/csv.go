@@ -11,10 +11,10 @@ import (
 	"slices"
 	"strings"
 
-	"foyer/server/internal/account"
-
 	"github.com/kpym/utf8reader"
 	"github.com/samber/lo"
+
+	"foyer/server/internal/account"
 )
 
 var (

@@ -5,14 +5,14 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/internal/account"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"golang.org/x/text/encoding"
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/japanese"
 	"golang.org/x/text/encoding/unicode"
+
+	"foyer/server/internal/account"
 )
 
 func TestReadRows_CSVLayoutsGiveSameUser(t *testing.T) {

@@ -5,9 +5,9 @@ import (
 	"regexp"
 	"strings"
 
-	"foyer/server/internal/apperror"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/apperror"
 )
 
 // Column names, as errors report them.

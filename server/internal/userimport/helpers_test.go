@@ -6,12 +6,12 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/userimport"
-
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 )
 
 const csvHeader = "email,name,department\n"

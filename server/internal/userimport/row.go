@@ -7,12 +7,12 @@ import (
 	"regexp"
 	"strings"
 
+	"github.com/samber/lo"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/validation"
-
-	"github.com/samber/lo"
 )
 
 // corruptValuePattern matches the result of a failed formula or decoding, and control characters.

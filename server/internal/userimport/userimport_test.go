@@ -4,11 +4,11 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/userimport"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestReadRows_ReportsFileErrors(t *testing.T) {

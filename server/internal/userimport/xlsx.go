@@ -6,10 +6,10 @@ import (
 	"fmt"
 	"iter"
 
-	"foyer/server/internal/account"
-
 	"github.com/samber/lo"
 	"github.com/xuri/excelize/v2"
+
+	"foyer/server/internal/account"
 )
 
 const (

@@ -9,12 +9,12 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/internal/account"
-	"foyer/server/internal/userimport"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/xuri/excelize/v2"
+
+	"foyer/server/internal/account"
+	"foyer/server/internal/userimport"
 )
 
 var (

@@ -10,13 +10,13 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"foyer/server/internal/apperror"
-	"foyer/server/internal/officetime"
-	"foyer/server/internal/search"
-
 	"github.com/go-playground/mold/v4/modifiers"
 	"github.com/go-playground/validator/v10"
 	"github.com/samber/lo"
+
+	"foyer/server/internal/apperror"
+	"foyer/server/internal/officetime"
+	"foyer/server/internal/search"
 )
 
 var (

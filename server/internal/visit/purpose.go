@@ -4,10 +4,10 @@ import (
 	"context"
 	"strings"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 // OtherPurpose stands for every free-text purpose in filters and reports, so no purpose may have it as its label.

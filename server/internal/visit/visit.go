@@ -5,11 +5,11 @@ import (
 	"strings"
 	"time"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
-
-	"github.com/samber/lo"
 )
 
 const recentVisitCount = 10

@@ -5,13 +5,13 @@ import (
 	"strings"
 	"time"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/search"
-
-	"github.com/samber/lo"
 )
 
 const visibleIDCharacterCount = 4

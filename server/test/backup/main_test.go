@@ -12,12 +12,12 @@ import (
 	"regexp"
 	"testing"
 
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/dev/devdatabase"
 	"foyer/server/dev/devsettings"
 	"foyer/server/test/harness"
-
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 )
 
 func TestMain(m *testing.M) {

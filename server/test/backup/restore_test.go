@@ -5,16 +5,16 @@ import (
 	"path/filepath"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/dev/devdatabase"
 	"foyer/server/internal/app"
 	"foyer/server/internal/filestore"
 	"foyer/server/test/harness"
-
-	"github.com/jackc/pgx/v5"
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func TestRestore(t *testing.T) {

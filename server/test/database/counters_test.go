@@ -7,15 +7,15 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/require"
-	"golang.org/x/sync/errgroup"
 )
 
 // visitOperation writes to an existing visit or its visitor.

@@ -3,10 +3,10 @@ package database_test
 import (
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
 )
 
 // openSecondInstanceStream starts another server on the office's database and opens client's stream on it.

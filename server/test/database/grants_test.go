@@ -6,17 +6,17 @@ import (
 	"testing"
 	"time"
 
-	"foyer/server/internal/account"
-	"foyer/server/internal/app"
-	"foyer/server/internal/paging"
-	"foyer/server/internal/visit"
-	"foyer/server/test/harness"
-
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/internal/account"
+	"foyer/server/internal/app"
+	"foyer/server/internal/paging"
+	"foyer/server/internal/visit"
+	"foyer/server/test/harness"
 )
 
 // privileges lists what each role may do with a table. The zero value is an owner-only table.

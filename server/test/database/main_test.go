@@ -5,13 +5,13 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/dev/devdatabase"
-	"foyer/server/internal/postgres"
-	"foyer/server/test/harness"
-
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/dev/devdatabase"
+	"foyer/server/internal/postgres"
+	"foyer/server/test/harness"
 )
 
 func TestMain(m *testing.M) {

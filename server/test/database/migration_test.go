@@ -3,12 +3,12 @@ package database_test
 import (
 	"testing"
 
-	"foyer/server/dev/devdatabase"
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
+
+	"foyer/server/dev/devdatabase"
+	"foyer/server/test/harness"
 )
 
 // dumpSchema returns the definitions of all columns, indexes and constraints.

@@ -7,13 +7,13 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/internal/search"
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
+	"foyer/server/internal/search"
+	"foyer/server/test/harness"
 )
 
 type person struct {

@@ -11,8 +11,6 @@ import (
 	"sync"
 	"testing"
 
-	"foyer/server/api"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
@@ -20,6 +18,8 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
 )
 
 // LoadContract returns the parsed OpenAPI file.

@@ -3,9 +3,9 @@ package harness
 import (
 	"testing"
 
-	"foyer/server/dev/devdatabase"
-
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/dev/devdatabase"
 )
 
 // counterQueries holds, for each stored counter, a query of its values and a query that recounts them.

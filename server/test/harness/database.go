@@ -8,12 +8,12 @@ import (
 	"os"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/dev/devdatabase"
 	"foyer/server/dev/devsettings"
 	"foyer/server/internal/postgres"
-
-	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/require"
 )
 
 // templateDatabase is migrated once per test binary, and each test gets a copy.

@@ -8,10 +8,10 @@ import (
 	"sync"
 	"testing"
 
-	"foyer/server/dev/devdatabase"
-
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/dev/devdatabase"
 )
 
 // databasePool reuses migrated databases, because creating and dropping one takes far longer than most tests.

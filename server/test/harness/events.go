@@ -10,9 +10,9 @@ import (
 	"testing"
 	"time"
 
-	"foyer/server/api"
-
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
 )
 
 // streamTimeout fails a test that waits for an event that is never sent.

@@ -6,11 +6,11 @@ import (
 	"strings"
 	"sync"
 
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/dev/seed"
 	"foyer/server/internal/account"
-
-	"github.com/stretchr/testify/require"
 )
 
 // Password is the password of every user that the harness creates.

@@ -11,14 +11,14 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jonboulle/clockwork"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
 	"foyer/server/dev/devdatabase"
 	"foyer/server/dev/fakeapi/memory"
 	"foyer/server/internal/app"
 	"foyer/server/internal/config"
-
-	"github.com/jonboulle/clockwork"
-	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 )
 
 // Today is the office date at DefaultStartTime.

@@ -5,12 +5,12 @@ import (
 	"regexp"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 var codePattern = regexp.MustCompile(`(?m)^\d{8}$`)

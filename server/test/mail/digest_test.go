@@ -5,12 +5,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 // todayDeadline and tomorrowDeadline are 23:59 in Europe/Berlin.

@@ -3,11 +3,11 @@ package mail_test
 import (
 	"net/http"
 
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/require"
 )
 
 // buildMeetingRequest adds a room and a member, and returns a request for 10:00–11:00 with that

@@ -4,10 +4,10 @@ import (
 	"testing"
 	"time"
 
-	"foyer/server/api"
-
 	"github.com/emersion/go-ical"
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
 )
 
 func TestGuest_SeesNeitherAgendaNorOtherParticipants(t *testing.T) {

@@ -4,11 +4,11 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/api"
-
 	"github.com/emersion/go-ical"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
 )
 
 func TestInvitation_GoesToOrganizerMembersAndGuestsWithEmail(t *testing.T) {

@@ -6,16 +6,16 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
 	"foyer/server/internal/app"
 	"foyer/server/internal/jobs"
 	"foyer/server/internal/mail"
 	"foyer/server/test/harness"
-
-	"github.com/jackc/pgx/v5"
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/require"
 )
 
 const (

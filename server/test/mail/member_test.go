@@ -3,10 +3,10 @@ package mail_test
 import (
 	"testing"
 
-	"foyer/server/api"
-
 	"github.com/emersion/go-ical"
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
 )
 
 var removeMembersRequest = api.UpdateBookingRequest{MemberIds: &api.MemberIDs{}}

@@ -4,10 +4,10 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/test/harness"
 )
 
 func (o *mailOffice) waitForLog(text string) {

@@ -4,13 +4,13 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/dev/devqueue"
 	"foyer/server/internal/account"
 	"foyer/server/internal/app"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 // advanceUntilEmail moves the clock from one dispatch to the next until an email arrives.

@@ -4,12 +4,12 @@ import (
 	"net/http"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/emersion/go-ical"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 // bookWeeklySeries books Tuesdays from July 6 and returns the IDs of the bookings in date order.

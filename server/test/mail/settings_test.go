@@ -5,14 +5,14 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/internal/config"
 	"foyer/server/internal/jobs"
 	"foyer/server/internal/mail"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func isPasswordCodeEnabled(server *harness.Server) bool {

@@ -4,10 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/internal/account"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func (o testOffice) exportBookings(from, to string) sheet {

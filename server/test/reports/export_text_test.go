@@ -4,9 +4,9 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/test/harness"
 )
 
 // exportSingleVisit records a visit of a new visitor and returns the export.

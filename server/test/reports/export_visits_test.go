@@ -6,10 +6,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestExportVisits_RecordHasEveryField(t *testing.T) {

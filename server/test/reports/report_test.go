@@ -4,11 +4,11 @@ import (
 	"net/http"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 func (o testOffice) getReport(from, to string) api.Report {

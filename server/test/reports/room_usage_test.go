@@ -4,9 +4,9 @@ import (
 	"net/http"
 	"testing"
 
-	"foyer/server/api"
-
 	"github.com/stretchr/testify/assert"
+
+	"foyer/server/api"
 )
 
 func TestGetReport_RoomShareCountsBookedMinutesInRange(t *testing.T) {

@@ -5,13 +5,13 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/internal/app"
 	"foyer/server/internal/report"
 	"foyer/server/internal/visit"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
 )
 
 // sheetRecordCapacity is the 1,048,576 rows of a sheet, less its header.

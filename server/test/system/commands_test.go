@@ -6,11 +6,11 @@ import (
 	"path/filepath"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 const (

@@ -10,12 +10,12 @@ import (
 	"testing"
 	"time"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 const (

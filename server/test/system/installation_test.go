@@ -8,11 +8,11 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/dev/devdatabase"
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/dev/devdatabase"
+	"foyer/server/test/harness"
 )
 
 const hrEmail = "sara.lind@foyer.example"

@@ -5,11 +5,11 @@ import (
 	"net/http"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 // startOutage makes the installation's database, and no other, unreachable.

@@ -8,10 +8,10 @@ import (
 	"sync"
 	"time"
 
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/test/harness"
 )
 
 const (

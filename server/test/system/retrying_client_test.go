@@ -6,12 +6,12 @@ import (
 	"net/http"
 	"sync/atomic"
 
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/internal/record"
 	"foyer/server/test/harness"
-
-	"github.com/samber/lo"
-	"github.com/stretchr/testify/assert"
 )
 
 // retryingClient repeats a request with the same Idempotency-Key after a network error or a 503, as

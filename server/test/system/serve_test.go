@@ -6,11 +6,11 @@ import (
 	"syscall"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/test/harness"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"foyer/server/api"
+	"foyer/server/test/harness"
 )
 
 func TestServe_MigratesEmptyDatabaseWithoutDefaultAccount(t *testing.T) {

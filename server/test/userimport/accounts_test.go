@@ -4,10 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestImport_NewUserWithoutRoleIsEmployee(t *testing.T) {

@@ -6,14 +6,14 @@ import (
 	"strings"
 	"testing"
 
-	"foyer/server/api"
-	"foyer/server/internal/userimport"
-	"foyer/server/test/harness"
-
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
+
+	"foyer/server/api"
+	"foyer/server/internal/userimport"
+	"foyer/server/test/harness"
 )
 
 func buildCSV(rowCount int) string {

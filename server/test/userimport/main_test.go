@@ -5,10 +5,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"foyer/server/api"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/require"
 )
 
 const (

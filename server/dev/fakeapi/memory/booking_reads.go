@@ -4,12 +4,12 @@ import (
 	"cmp"
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/booking"
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 func (s *store) GetBooking(_ context.Context, id string) (booking.Booking, error) {

@@ -4,13 +4,13 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"foyer/server/api"
 	"foyer/server/dev/seed"
 	"foyer/server/internal/account"
 	"foyer/server/internal/app"
 	"foyer/server/test/harness"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestMemory_StoresSampleOffice(t *testing.T) {

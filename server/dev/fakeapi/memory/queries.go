@@ -6,9 +6,9 @@ import (
 	"strings"
 	"time"
 
-	"foyer/server/internal/paging"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/paging"
 )
 
 // selectWindow sorts rows by position and returns those in window. A Limit of 0 selects all.

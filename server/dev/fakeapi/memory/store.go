@@ -7,6 +7,9 @@ import (
 	"log/slog"
 	"sync"
 
+	"github.com/jonboulle/clockwork"
+	"golang.org/x/crypto/bcrypt"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/app"
 	"foyer/server/internal/booking"
@@ -16,9 +19,6 @@ import (
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"github.com/jonboulle/clockwork"
-	"golang.org/x/crypto/bcrypt"
 )
 
 var initialPurposeLabels = []string{"Meeting", "Interview", "Delivery", "Maintenance"}

@@ -5,10 +5,10 @@ import (
 	"maps"
 	"slices"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/apperror"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 var (

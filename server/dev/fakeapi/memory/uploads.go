@@ -4,9 +4,9 @@ import (
 	"context"
 	"time"
 
-	"foyer/server/internal/visit"
-
 	"github.com/samber/lo"
+
+	"foyer/server/internal/visit"
 )
 
 func (s *store) CreateUpload(_ context.Context, upload visit.Upload) error {

@@ -5,12 +5,12 @@ import (
 	"context"
 	"slices"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/account"
 	"foyer/server/internal/events"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
-
-	"github.com/samber/lo"
 )
 
 func (s *store) GetUser(_ context.Context, id string) (account.User, error) {

@@ -6,12 +6,12 @@ import (
 	"slices"
 	"time"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/officetime"
 	"foyer/server/internal/paging"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 func (s *store) GetVisitDetail(_ context.Context, id string) (visit.Detail, error) {

@@ -4,11 +4,11 @@ import (
 	"context"
 	"strings"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/events"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 func (s *store) ListPurposes(context.Context) ([]visit.Purpose, error) {

@@ -3,12 +3,12 @@ package memory
 import (
 	"context"
 
+	"github.com/samber/lo"
+
 	"foyer/server/internal/events"
 	"foyer/server/internal/outbox"
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
-
-	"github.com/samber/lo"
 )
 
 func (s *store) CreateVisit(
