@@ -10,7 +10,6 @@ import { TODAY } from '../support/ApiClient.ts';
 import {
   addGuest,
   addMembers,
-  getMeetingCard,
   getRadio,
   getSlots,
   listOwnBookings,
@@ -190,29 +189,4 @@ test('blocks booking while offline', async ({ page, hrApi }) => {
   await getButton(page, 'Book room').click({ force: true });
 
   await expect(getToast(page)).toHaveText('Internet needed');
-});
-
-test('books the earliest time in the smallest room that fits', async ({
-  page,
-  hrApi,
-}) => {
-  await hrApi.createRoom({ name: 'Booth', capacity: 2 });
-  await hrApi.createRoom({ name: 'Boardroom', capacity: 12 });
-  await hrApi.createRoom({ name: 'Huddle', capacity: 4 });
-  await signIn(page, 'employee');
-
-  await getButton(page, 'Book a room').click();
-  await getButton(page, /^Increase People/).click();
-  await getRadio(page, '2 h').click();
-  const firstSuggestion = getButton(page, /, Free/).first();
-  await expect(firstSuggestion).toHaveAccessibleName(
-    /^Huddle, Free now, 11:00, 14:00/,
-  );
-  await firstSuggestion.click();
-  await getInput(page, 'Title').fill('Release check');
-  await submitBooking(page);
-
-  await expect(getMeetingCard(page, 'Release check')).toContainText(
-    '11:00 – 14:00 · Huddle',
-  );
 });

@@ -60,10 +60,12 @@ test.describe('in the sample office', () => {
     await addGuest(page, { Company: 'Kite Studio', Email: 'hana@' });
     await expect(getText(page, 'Required')).toBeVisible();
     await inspectScreen('new-booking-guest-invalid');
+  });
 
-    await getInput(page, 'Name').fill('Hana Sato');
-    await getInput(page, 'Email').fill('hana@kite.example');
-    await getButton(page, 'Done').click();
+  test('new booking with too many people', async ({ page, inspectScreen }) => {
+    await openSchedule(page);
+    await getSlots(page, 'Huddle', '11:30').click();
+    await addGuest(page, { Name: 'Hana Sato', Company: 'Kite Studio' });
     await getInput(page, 'Title').fill('Release check');
     await addMembers(page, ['Aoife Byrne', 'Elif Kaya', 'Grace Mensah']);
     await getButton(page, 'Book room').click();
