@@ -38,6 +38,7 @@ testWithMail(
     await requestPasswordCode(page, email);
     const firstCode = await readPasswordCode(inbox);
     await getButton(page, 'Send a new code').click();
+    await getToast(page).waitFor();
     await readPasswordCode(inbox, 2);
 
     await submitPasswordCode(page, firstCode);
@@ -74,6 +75,18 @@ testWithMail(
     await submitPasswordCode(page, await readPasswordCode(inbox));
 
     await expect(getText(page, 'Good morning, Inés')).toBeVisible();
+  },
+);
+
+testWithMail(
+  'clears the typed code when a new one is sent',
+  async ({ page }) => {
+    await requestPasswordCode(page, email);
+    await getInput(page, '8-digit code').fill('4821');
+
+    await getButton(page, 'Send a new code').click();
+
+    await expect(getInput(page, '8-digit code')).toBeEmpty();
   },
 );
 
