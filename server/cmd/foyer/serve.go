@@ -12,9 +12,13 @@ import (
 	"foyer/server/internal/config"
 )
 
-// defaultMemoryLimitBytes is the Go runtime's soft limit. It keeps the process below 256 MiB while
-// the largest images are decoded.
-const defaultMemoryLimitBytes = 180 << 20
+const (
+	// defaultMemoryLimitBytes is the Go runtime's soft limit. It keeps the process below 256 MiB while
+	// the largest images are decoded.
+	defaultMemoryLimitBytes = 180 << 20
+	// defaultGCPercent suits a live heap of a few MiB, which Go's default would collect every few requests.
+	defaultGCPercent = 800
+)
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
@@ -28,9 +32,7 @@ func newServeCommand() *cobra.Command {
 }
 
 func runServer(ctx context.Context, logger *slog.Logger) error {
-	if os.Getenv("GOMEMLIMIT") == "" {
-		debug.SetMemoryLimit(defaultMemoryLimitBytes)
-	}
+	configureGarbageCollector()
 	settings, err := config.LoadServer()
 	if err != nil {
 		return err
@@ -45,4 +47,13 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 		}
 		return server.ListenAndServe(ctx, settings.ListenAddress)
 	})
+}
+
+func configureGarbageCollector() {
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 }

@@ -2,10 +2,12 @@ package postgres
 
 import (
 	"context"
+	"database/sql/driver"
 	"fmt"
 	"reflect"
 
 	"github.com/lib/pq"
+	"github.com/samber/lo"
 	"gorm.io/gorm/schema"
 )
 
@@ -30,6 +32,11 @@ func (arraySerializer) Value(_ context.Context, field *schema.Field, _ reflect.V
 	if !ok {
 		return nil, fmt.Errorf("field %s has type %T, expected []string", field.Name, fieldValue)
 	}
-	// Appending to an empty array stores a nil slice as {} and not as NULL.
-	return append(pq.StringArray{}, values...).Value()
+	return formatArray(values), nil
+}
+
+// formatArray returns values as an array literal, which is {} and not NULL for a nil slice. pgx sends
+// a string as it is, but would parse and encode the value of a pq.StringArray again.
+func formatArray(values []string) driver.Value {
+	return lo.Must(append(pq.StringArray{}, values...).Value())
 }

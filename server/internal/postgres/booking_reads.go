@@ -3,7 +3,6 @@ package postgres
 import (
 	"context"
 
-	"github.com/lib/pq"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
@@ -45,7 +44,7 @@ func (r BookingRepository) CountBookings(ctx context.Context, date officetime.Da
 }
 
 func (r BookingRepository) ListOccupancies(ctx context.Context, date officetime.Date) ([]booking.Occupancy, error) {
-	return listRows[booking.Occupancy](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
+	return listSharedRows[booking.Occupancy](ctx, r.Database, "occupancies "+string(date), func(db *gorm.DB) *gorm.DB {
 		return db.Raw(`
 			SELECT id AS booking_id, room_id, start_min, end_min FROM bookings
 			WHERE date = ? AND NOT cancelled ORDER BY start_min`, date)
@@ -70,7 +69,7 @@ func (r BookingRepository) listWithGuests(ctx context.Context, buildQuery func(*
 	}
 	bookingIDs := lo.Map(bookings, func(row booking.Booking, _ int) string { return row.ID })
 	guests, err := listRows[booking.Guest](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
-		return db.Where("booking_id = ANY(?) AND NOT removed", pq.StringArray(bookingIDs)).Order("id")
+		return db.Where("booking_id = ANY(?) AND NOT removed", formatArray(bookingIDs)).Order("id")
 	})
 	guestsByBooking := lo.GroupBy(guests, func(guest booking.Guest) string { return guest.BookingID })
 	for index := range bookings {
@@ -92,7 +91,7 @@ func filterBookings(db *gorm.DB, query booking.Query) *gorm.DB {
 	}
 	// The organizer is a participant, so both filters can use the participant index.
 	if userIDs := lo.Compact([]string{query.ParticipantID, query.OrganizerID}); len(userIDs) > 0 {
-		db = db.Where("?::uuid[] <@ (member_ids || organizer_id)", pq.StringArray(userIDs))
+		db = db.Where("?::uuid[] <@ (member_ids || organizer_id)", formatArray(userIDs))
 	}
 	if query.SeriesID != "" {
 		db = db.Where("series_id = ?", query.SeriesID)

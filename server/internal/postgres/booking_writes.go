@@ -4,7 +4,6 @@ import (
 	"context"
 	"database/sql"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -94,14 +93,14 @@ func updateBooking(tx *gorm.DB, row booking.Booking) error {
 	if err := requireAffectedRow(result, booking.ErrBookingChanged); err != nil {
 		return replaceViolation(err, "bookings_no_overlap", &booking.OverlapError{Dates: []officetime.Date{row.Date}})
 	}
-	keptGuestIDs := pq.StringArray{}
+	var keptGuestIDs []string
 	for _, guest := range row.Guests {
 		if err := tx.Clauses(upsertGuestDetails).Create(&guest).Error; err != nil {
 			return err
 		}
 		keptGuestIDs = append(keptGuestIDs, guest.ID)
 	}
-	return tx.Exec("UPDATE booking_guests SET removed = true WHERE booking_id = ? AND id <> ALL(?)", row.ID, keptGuestIDs).Error
+	return tx.Exec("UPDATE booking_guests SET removed = true WHERE booking_id = ? AND id <> ALL(?)", row.ID, formatArray(keptGuestIDs)).Error
 }
 
 // publishBookingChange queues the mail and publishes the event of a change to bookings.

@@ -3,7 +3,6 @@ package postgres
 import (
 	"context"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"foyer/server/internal/booking"
@@ -12,12 +11,12 @@ import (
 
 func (r MailRepository) ListBookingsByID(ctx context.Context, ids []string) ([]booking.Booking, error) {
 	return BookingRepository(r).listWithGuests(ctx, func(db *gorm.DB) *gorm.DB {
-		return db.Where("id = ANY(?)", pq.StringArray(ids)).Order("date, start_min")
+		return db.Where("id = ANY(?)", formatArray(ids)).Order("date, start_min")
 	})
 }
 
 func (r MailRepository) ListPreviousRecipients(ctx context.Context, bookingIDs []string) ([]mail.Recipient, error) {
-	ids := pq.StringArray(bookingIDs)
+	ids := formatArray(bookingIDs)
 	return listRows[mail.Recipient](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
 		return db.Raw(`
 			SELECT person_id, email FROM mail_invitations WHERE booking_id = ANY(?)
@@ -27,7 +26,7 @@ func (r MailRepository) ListPreviousRecipients(ctx context.Context, bookingIDs [
 
 func (r MailRepository) ListInvitations(ctx context.Context, bookingIDs []string, email string) ([]mail.Invitation, error) {
 	return listRows[mail.Invitation](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
-		return db.Where("booking_id = ANY(?) AND email = ?", pq.StringArray(bookingIDs), email).
+		return db.Where("booking_id = ANY(?) AND email = ?", formatArray(bookingIDs), email).
 			Where("NOT EXISTS (SELECT FROM users WHERE users.id = person_id AND NOT active)").
 			Where("NOT " + isAnonymizedGuestSQL)
 	})

@@ -4,7 +4,6 @@ import (
 	"context"
 	"time"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"foyer/server/internal/account"
@@ -40,7 +39,7 @@ func (r MailRepository) AddDigestMessage(ctx context.Context, deadline time.Time
 
 func (r MailRepository) ListInsideVisits(ctx context.Context, ids []string) ([]visit.Visit, error) {
 	return listRows[visit.Visit](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
-		return filterVisits(db, visit.Query{InsideOnly: true}).Where("id = ANY(?)", pq.StringArray(ids)).Order("clock_in, id")
+		return filterVisits(db, visit.Query{InsideOnly: true}).Where("id = ANY(?)", formatArray(ids)).Order("clock_in, id")
 	})
 }
 

@@ -5,9 +5,12 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"foyer/server/internal/account"
+	"foyer/server/internal/coalesce"
 	"foyer/server/internal/record"
 )
 
@@ -40,6 +43,23 @@ func listRows[Row any](ctx context.Context, database *Database, buildQuery func(
 	return rows, err
 }
 
+// listSharedRows is listRows for a query that many clients repeat at once after an event. Callers with
+// the same role and key may share the rows, so key must identify the query and its values.
+func listSharedRows[Row any](ctx context.Context, database *Database, key string, buildQuery func(db *gorm.DB) *gorm.DB) ([]Row, error) {
+	roleKey := string(account.GetCaller(ctx).User.Role) + " " + key
+	rows, err := coalesce.RunRead(ctx, database.sharedReads, roleKey, func(ctx context.Context) ([]Row, error) {
+		return listRows[Row](ctx, database, buildQuery)
+	})
+	return slices.Clone(rows), err
+}
+
+// useCustomPlan is a scope that sends an unnamed statement, which PostgreSQL plans for its values.
+// The cached plan of a prepared statement ignores how selective a search term or a filter is.
+func useCustomPlan(db *gorm.DB) *gorm.DB {
+	db.Statement.Vars = []any{pgx.QueryExecModeCacheDescribe}
+	return db
+}
+
 // lockRow returns the row with that ID, locked until the transaction ends.
 func lockRow[Row any](tx *gorm.DB, lock clause.Locking, id string) (Row, error) {
 	var row Row
@@ -62,7 +82,7 @@ func filterByTerms(db *gorm.DB, terms []string) *gorm.DB {
 	for _, term := range terms {
 		db = db.Where("search_text LIKE ?", "%"+likeEscaper.Replace(term)+"%")
 	}
-	return db
+	return db.Scopes(useCustomPlan)
 }
 
 // acquireLock takes an advisory lock that lasts until the transaction ends.

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"strconv"
 
 	"gorm.io/gorm"
 
@@ -22,7 +23,7 @@ func (r RoomRepository) GetRoomByOrigin(ctx context.Context, origin record.Origi
 }
 
 func (r RoomRepository) ListRooms(ctx context.Context, includeInactive bool) ([]booking.Room, error) {
-	return listRows[booking.Room](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
+	return listSharedRows[booking.Room](ctx, r.Database, "rooms "+strconv.FormatBool(includeInactive), func(db *gorm.DB) *gorm.DB {
 		return db.Where("active OR ?", includeInactive).Order("lower(name)")
 	})
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"slices"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"foyer/server/internal/account"
@@ -26,7 +25,7 @@ func (r UserRepository) GetUserByOrigin(ctx context.Context, origin record.Origi
 
 func (r UserRepository) ListUsersByID(ctx context.Context, ids []string) ([]account.User, error) {
 	return listRows[account.User](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
-		return db.Where("id = ANY(?)", pq.StringArray(ids))
+		return db.Where("id = ANY(?)", formatArray(ids))
 	})
 }
 
@@ -53,7 +52,7 @@ func (r UserRepository) ChangeUsers(
 			return err
 		}
 		var existing []account.User
-		if err := tx.Where("email = ANY(?)", pq.StringArray(emails)).Find(&existing).Error; err != nil {
+		if err := tx.Where("email = ANY(?)", formatArray(emails)).Find(&existing).Error; err != nil {
 			return err
 		}
 		var activeHRCount int64

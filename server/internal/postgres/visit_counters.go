@@ -34,12 +34,11 @@ func (r VisitRepository) GetCounts(ctx context.Context, today officetime.Date, m
 	return counts, err
 }
 
+// countCheckIn is one statement, to hold the locks briefly. Selecting from total locks it before the day.
 func countCheckIn(tx *gorm.DB, dayKey officetime.Date) error {
-	if err := tx.Exec("UPDATE visit_totals SET total_visits = total_visits + 1, inside_now = inside_now + 1").Error; err != nil {
-		return err
-	}
 	return tx.Exec(`
-		INSERT INTO daily_visit_counts (day_key, visit_count) VALUES (?, 1)
+		WITH total AS (UPDATE visit_totals SET total_visits = total_visits + 1, inside_now = inside_now + 1 RETURNING id)
+		INSERT INTO daily_visit_counts (day_key, visit_count) SELECT ?, 1 FROM total
 		ON CONFLICT (day_key) DO UPDATE SET visit_count = daily_visit_counts.visit_count + 1`, dayKey).Error
 }
 

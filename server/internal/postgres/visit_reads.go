@@ -45,7 +45,7 @@ func filterVisits(db *gorm.DB, query visit.Query) *gorm.DB {
 	if !query.ClockInBefore.IsZero() {
 		db = db.Where("clock_in < ?", query.ClockInBefore)
 	}
-	return db
+	return db.Scopes(useCustomPlan)
 }
 
 func (r VisitRepository) GetVisitDetail(ctx context.Context, id string) (visit.Detail, error) {

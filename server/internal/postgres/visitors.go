@@ -2,6 +2,8 @@ package postgres
 
 import (
 	"context"
+	"regexp"
+	"strings"
 	"time"
 
 	"github.com/samber/lo"
@@ -12,6 +14,12 @@ import (
 	"foyer/server/internal/record"
 	"foyer/server/internal/visit"
 )
+
+// specialCharactersSQL is the expression of the index visitors_by_special_character, which serves the
+// terms that have no trigram. It lists the characters that specialCharacterPattern matches.
+const specialCharactersSQL = "string_to_array(regexp_replace(search_text, '[a-z0-9 ]+', '', 'g'), NULL)"
+
+var specialCharacterPattern = regexp.MustCompile(`[^a-z0-9 ]`)
 
 // VisitorRepository implements visit.VisitorRepository.
 type VisitorRepository struct{ *Database }
@@ -27,6 +35,9 @@ func (r VisitorRepository) GetVisitorByOrigin(ctx context.Context, origin record
 func (r VisitorRepository) ListVisitors(ctx context.Context, query visit.VisitorQuery, window paging.Window[time.Time]) ([]visit.Visitor, error) {
 	return listRows[visit.Visitor](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
 		db = filterByTerms(db, query.Terms).Where("anonymized_at IS NULL")
+		if characters := specialCharacterPattern.FindAllString(strings.Join(query.Terms, ""), -1); characters != nil {
+			db = db.Where(specialCharactersSQL+" @> ?", formatArray(characters))
+		}
 		if query.PhoneSuffix != "" || query.Email != "" {
 			db = db.Where("right(phone_norm, 8) = ? OR lower(email) = lower(?)",
 				lo.EmptyableToPtr(query.PhoneSuffix), lo.EmptyableToPtr(query.Email))
