@@ -18,7 +18,6 @@ const deviceImports = {
     'react-native-image-crop-picker',
     'react-native-keychain',
     'react-native-localize',
-    'react-native-permissions',
     'react-native-share',
     'react-native-view-shot',
   ],

@@ -1,4 +1,9 @@
-import { emailSchema, phoneSchema, shortTextSchema } from './fieldSchemas';
+import {
+  emailSchema,
+  newPasswordSchema,
+  phoneSchema,
+  shortTextSchema,
+} from './fieldSchemas';
 
 function getFirstMessage(schema, text) {
   return schema.safeParse(text).error?.issues[0].message;
@@ -34,4 +39,10 @@ test.each([
   ['call 5550123', false],
 ])('phone %s is valid: %s', (phone, expected) => {
   expect(phoneSchema.safeParse(phone).success).toBe(expected);
+});
+
+test('limits a new password in bytes', () => {
+  expect(getFirstMessage(newPasswordSchema, 'क'.repeat(25))).toBe(
+    'This password is too long',
+  );
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { i18n } from '../i18n';
 import { formatFieldError } from '../i18n/errorMessages';
 import { limits } from '../services/api/limits.gen';
 import type { FieldErrorCode } from '../services/api/types';
@@ -45,10 +46,13 @@ export const phoneSchema = optionalPhoneSchema.min(1, required);
 
 export const passwordSchema = z.string().min(1, required);
 
-/** The server checks the upper limit, which is in bytes. */
+/** The lower limit is in characters and the upper limit in bytes. */
 export const newPasswordSchema = z
   .string()
   .refine(
     text => countCharacters(text) >= limits.NewPassword.minLength,
     withFieldError('too_short', limits.NewPassword.minLength),
-  );
+  )
+  .refine(text => new Blob([text]).size <= limits.NewPassword.maxLength, {
+    error: () => i18n.t('errors.field.password_too_long'),
+  });
