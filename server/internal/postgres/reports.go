@@ -3,10 +3,10 @@ package postgres
 import (
 	"cmp"
 	"context"
-	"database/sql"
 	"slices"
 
 	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"foyer/server/internal/report"
@@ -30,27 +30,49 @@ type visitGroup struct {
 	Count      int
 }
 
+// GetVisitStatistics runs its two queries concurrently, because each reads every visit of the range.
 func (r ReportRepository) GetVisitStatistics(ctx context.Context, query visit.Query, timeZone string) (report.VisitStatistics, error) {
-	var statistics report.VisitStatistics
-	err := r.runTransactionAt(ctx, sql.LevelRepeatableRead, func(tx *gorm.DB) error {
+	var groups []visitGroup
+	var medianMinutes *float64
+	queries, ctx := errgroup.WithContext(ctx)
+	queries.Go(func() (err error) {
+		groups, err = r.listVisitGroups(ctx, query, timeZone)
+		return err
+	})
+	queries.Go(func() (err error) {
+		medianMinutes, err = r.getMedianDurationMinutes(ctx, query)
+		return err
+	})
+	err := queries.Wait()
+	statistics := sumVisitGroups(groups)
+	statistics.MedianDurationMinutes = medianMinutes
+	return statistics, err
+}
+
+func (r ReportRepository) listVisitGroups(ctx context.Context, query visit.Query, timeZone string) ([]visitGroup, error) {
+	var groups []visitGroup
+	err := r.runTransaction(ctx, func(tx *gorm.DB) error {
 		// AT TIME ZONE would read a zone such as CET as an abbreviation, without daylight saving time.
 		if err := tx.Exec("SELECT set_config('TimeZone', ?, true)", timeZone).Error; err != nil {
 			return err
 		}
-		var groups []visitGroup
-		visits := filterVisits(tx.Table("visits"), query).Session(&gorm.Session{})
-		err := visits.Select(`
+		return filterVisits(tx.Table("visits"), query).Select(`
 			COALESCE((SELECT label FROM purposes WHERE id = purpose_id), ?) AS purpose,
 			department, date_part('hour', clock_in)::int AS hour, count(*)`, visit.OtherPurpose).
 			Group("purpose_id, department, hour").Scan(&groups).Error
-		if err != nil {
-			return err
-		}
-		statistics = sumVisitGroups(groups)
-		return visits.Select("percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', clock_out - clock_in)) / 60").
-			Row().Scan(&statistics.MedianDurationMinutes)
 	})
-	return statistics, err
+	return groups, err
+}
+
+// getMedianDurationMinutes returns nil if no visit has a clock-out.
+func (r ReportRepository) getMedianDurationMinutes(ctx context.Context, query visit.Query) (*float64, error) {
+	var medianMinutes *float64
+	err := r.runQuery(ctx, func(db *gorm.DB) error {
+		return filterVisits(db.Table("visits"), query).
+			Select("percentile_cont(0.5) WITHIN GROUP (ORDER BY date_part('epoch', clock_out - clock_in)) / 60").
+			Row().Scan(&medianMinutes)
+	})
+	return medianMinutes, err
 }
 
 func sumVisitGroups(groups []visitGroup) report.VisitStatistics {
