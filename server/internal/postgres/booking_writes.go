@@ -3,7 +3,9 @@ package postgres
 import (
 	"context"
 	"database/sql"
+	"slices"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -20,8 +22,8 @@ var upsertGuestDetails = clause.OnConflict{
 	Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("booking_guests.name <> ''")}},
 }
 
-// CreateBookings leaves overlap detection to the exclusion constraint and reads no booking: under
-// SERIALIZABLE, an overlap SELECT makes bookings of neighboring slots abort each other.
+// CreateBookings leaves overlap detection to the exclusion constraint: under SERIALIZABLE, an overlap
+// SELECT makes bookings of neighboring slots abort each other.
 func (r BookingRepository) CreateBookings(
 	ctx context.Context,
 	roomID string,
@@ -65,23 +67,27 @@ func (r BookingRepository) UpdateBookings(ctx context.Context, update booking.Up
 }
 
 func insertBookings(tx *gorm.DB, bookings []booking.Booking) error {
-	var takenDates []officetime.Date
-	var guests []booking.Guest
-	for _, row := range bookings {
-		// Without DO NOTHING, two concurrent inserts of one slot deadlock on the exclusion constraint.
-		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
-		if result.Error != nil {
-			return result.Error
-		}
-		if result.RowsAffected == 0 {
-			takenDates = append(takenDates, row.Date)
-		}
-		guests = append(guests, row.Guests...)
+	// Without DO NOTHING, two concurrent inserts of one slot deadlock on the exclusion constraint.
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&bookings)
+	if result.Error != nil {
+		return result.Error
 	}
-	if len(takenDates) > 0 {
-		return &booking.OverlapError{Dates: takenDates}
+	if int(result.RowsAffected) < len(bookings) {
+		return buildOverlapError(tx, bookings)
 	}
-	return insertRows(tx, guests...)
+	return insertRows(tx, lo.FlatMap(bookings, func(row booking.Booking, _ int) []booking.Guest { return row.Guests })...)
+}
+
+// buildOverlapError lists the dates of the bookings that the INSERT skipped.
+func buildOverlapError(tx *gorm.DB, bookings []booking.Booking) error {
+	ids := lo.Map(bookings, func(row booking.Booking, _ int) string { return row.ID })
+	var insertedIDs []string
+	if err := tx.Raw("SELECT id FROM bookings WHERE id = ANY(?)", formatArray(ids)).Scan(&insertedIDs).Error; err != nil {
+		return err
+	}
+	return &booking.OverlapError{Dates: lo.FilterMap(bookings, func(row booking.Booking, _ int) (officetime.Date, bool) {
+		return row.Date, !slices.Contains(insertedIDs, row.ID)
+	})}
 }
 
 func updateBooking(tx *gorm.DB, row booking.Booking) error {
