@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"math/rand/v2"
+	"sync/atomic"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -43,6 +44,8 @@ type Database struct {
 	ownerConfig *pgx.ConnConfig
 	pools       map[account.Role]*gorm.DB
 	sharedReads *coalesce.Group
+	// userDirectory is nil until getUserDirectory has loaded it.
+	userDirectory atomic.Pointer[userDirectory]
 }
 
 // Open connects as the owner. The other pools connect on first use, after Migrate has created their roles.

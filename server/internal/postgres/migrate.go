@@ -16,7 +16,7 @@ import (
 )
 
 var models = []any{
-	&account.User{}, &account.Credential{}, &account.Session{}, &account.PasswordCode{}, &attemptCounter{},
+	&account.User{}, &account.Credential{}, &account.Session{}, &account.PasswordCode{}, &attemptCounter{}, &userDirectoryVersion{},
 	&booking.Room{}, &booking.Booking{}, &booking.Guest{},
 	&visit.Visitor{}, &visit.Visit{}, &visit.ClockOutEdit{}, &visit.Purpose{}, &visit.Notice{}, &visit.Upload{},
 	&visitTotal{}, &dailyVisitCount{},

@@ -4,6 +4,7 @@ import (
 	"context"
 	"slices"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"foyer/server/internal/account"
@@ -24,9 +25,14 @@ func (r UserRepository) GetUserByOrigin(ctx context.Context, origin record.Origi
 }
 
 func (r UserRepository) ListUsersByID(ctx context.Context, ids []string) ([]account.User, error) {
-	return listRows[account.User](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
-		return db.Where("id = ANY(?)", formatArray(ids))
-	})
+	directory, err := r.getUserDirectory(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return lo.FilterMap(lo.Uniq(ids), func(id string, _ int) (account.User, bool) {
+		user, isKnown := directory.usersByID[id]
+		return user, isKnown
+	}), nil
 }
 
 func (r UserRepository) ListUsers(ctx context.Context, query account.UserQuery, window paging.Window[string]) ([]account.User, error) {
@@ -78,6 +84,9 @@ func writeUserChanges(tx *gorm.DB, changes account.UserChanges) error {
 		if err := tx.Select("display_name", "role", "department", "active", "search_text").Updates(&user).Error; err != nil {
 			return err
 		}
+	}
+	if err := incrementUserDirectoryVersion(tx); err != nil {
+		return err
 	}
 	if err := tx.Exec("DELETE FROM sessions USING users WHERE users.id = user_id AND NOT active").Error; err != nil {
 		return err

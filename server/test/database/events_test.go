@@ -9,16 +9,9 @@ import (
 	"foyer/server/test/harness"
 )
 
-// openSecondInstanceStream starts another server on the office's database and opens client's stream on it.
-func openSecondInstanceStream(t *testing.T, office harness.Office, client harness.Client) *harness.EventStream {
-	t.Helper()
-	second := harness.StartServer(t, harness.Options{Database: &office.Database})
-	return second.NewClient().WithHeader("Authorization", client.Header.Get("Authorization")).OpenEventStream()
-}
-
 func TestEvents_CheckInReachesOtherInstance(t *testing.T) {
 	office := startOffice(t)
-	stream := openSecondInstanceStream(t, office, office.HR)
+	stream := startSecondInstance(t, office, office.HR).OpenEventStream()
 
 	visitor := office.HR.CreateVisitor(harness.BuildVisitorRequest("Meera Iyer", "+44 7700 900123"))
 	visit := office.HR.CreateVisit(office.HR.BuildVisitRequest(visitor.ID))
@@ -30,7 +23,7 @@ func TestEvents_CheckInReachesOtherInstance(t *testing.T) {
 func TestEvents_BookingReachesOtherInstance(t *testing.T) {
 	office := startOffice(t)
 	room := office.HR.CreateRoom("Boardroom", 8, 60)
-	stream := openSecondInstanceStream(t, office, office.Employee)
+	stream := startSecondInstance(t, office, office.Employee).OpenEventStream()
 
 	booking := office.HR.CreateBooking(harness.BuildBookingRequest(room.ID, 600, 660))
 

@@ -31,6 +31,8 @@ var expectedPrivilegesByTable = map[string]privileges{
 	"booking_guests":  {hr: "INSERT SELECT UPDATE", employee: "INSERT SELECT UPDATE(company,email,name,phone,removed)"},
 	"outbox_messages": {hr: "INSERT", employee: "INSERT"},
 
+	"user_directory_versions": {hr: "SELECT", employee: "SELECT"},
+
 	"visitors":           {hr: "INSERT SELECT UPDATE"},
 	"visits":             {hr: "INSERT SELECT UPDATE"},
 	"purposes":           {hr: "INSERT SELECT UPDATE"},

@@ -23,6 +23,13 @@ func startOffice(t *testing.T) harness.Office {
 	return harness.StartServer(t, harness.Options{}).CreateOffice()
 }
 
+// startSecondInstance starts another server on the office's database and returns client's session on it.
+func startSecondInstance(t *testing.T, office harness.Office, client harness.Client) harness.Client {
+	t.Helper()
+	second := harness.StartServer(t, harness.Options{Database: &office.Database})
+	return second.NewClient().WithHeader("Authorization", client.Header.Get("Authorization"))
+}
+
 // openPools opens the server's connection pools and closes them when the test ends.
 func openPools(t *testing.T, database devdatabase.Database) *postgres.Database {
 	t.Helper()
