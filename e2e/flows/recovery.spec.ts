@@ -79,7 +79,9 @@ test('offers Retry over existing data when a refetch fails', async ({
 
 test('restarts after a render error', async ({ page }) => {
   await signIn(page, 'employee');
-  await page.route('**/api/schedule*', route => route.fulfill({ json: {} }));
+  await page.route('**/api/schedule*', route =>
+    route.fulfill({ json: { items: [null] } }),
+  );
   await openTab(page, 'Rooms');
 
   await getButton(page, 'Restart Foyer').click();
