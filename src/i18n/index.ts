@@ -1,10 +1,11 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './locales/en';
+import { createNumberFormatter } from './numberFormatter';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof resources.en;
   }
 }
 
@@ -13,8 +14,10 @@ export const i18n = createInstance();
 i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources,
   initAsync: false,
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.addCached('number', createNumberFormatter);

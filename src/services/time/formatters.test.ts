@@ -1,14 +1,16 @@
 import { i18n } from '../../i18n';
 import { createFormatters } from './formatters';
 
-function createTestFormatters(options = {}) {
+function createTestFormatters({
+  language = 'en',
+  uses24HourClock = true,
+} = {}) {
   return createFormatters({
-    t: i18n.t,
-    language: 'en',
+    t: i18n.getFixedT(language),
+    language,
     timeZone: 'Europe/Berlin',
     today: '2027-01-08',
-    uses24HourClock: true,
-    ...options,
+    uses24HourClock,
   });
 }
 
@@ -48,4 +50,57 @@ test.each([
   [135, '2 h 15 min'],
 ])('writes %i minutes as %s', (minutes, expected) => {
   expect(createTestFormatters().formatDuration(minutes)).toBe(expected);
+});
+
+describe.each([
+  {
+    language: 'es',
+    longDate: 'lunes, 15 de marzo',
+    shortDate: '6 abr. 2026',
+    timeRange: '10:00 am – 2:05 pm',
+    duration: '2 h 15 min',
+    number: '1.234.567',
+  },
+  {
+    language: 'hi',
+    longDate: 'सोमवार, 15 मार्च',
+    shortDate: '6 अप्रै. 2026',
+    timeRange: '10:00 am – 2:05 pm',
+    duration: '2 घं. 15 मि.',
+    number: '12,34,567',
+  },
+  {
+    language: 'bn',
+    longDate: 'সোমবার, 15 মার্চ',
+    shortDate: '6 এপ্রিল 2026',
+    timeRange: '10:00 AM – 2:05 PM',
+    duration: '2 ঘ. 15 মি.',
+    number: '12,34,567',
+  },
+])('in $language', ({ language, ...expected }) => {
+  const formatters = createTestFormatters({ language, uses24HourClock: false });
+
+  test('writes a long date', () => {
+    expect(formatters.formatDate('2027-03-15', 'long')).toBe(expected.longDate);
+  });
+
+  test('writes a short date of another year', () => {
+    expect(formatters.formatDate('2026-04-06', 'short')).toBe(
+      expected.shortDate,
+    );
+  });
+
+  test('writes 12-hour times', () => {
+    expect(formatters.formatTimeRange({ startMin: 600, endMin: 845 })).toBe(
+      expected.timeRange,
+    );
+  });
+
+  test('writes a duration', () => {
+    expect(formatters.formatDuration(135)).toBe(expected.duration);
+  });
+
+  test('writes a number in grouped Latin digits', () => {
+    expect(formatters.formatNumber(1_234_567)).toBe(expected.number);
+  });
 });

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
+import { createNumberFormatter } from '../../i18n/numberFormatter';
 import type { DateRange, TimeRange } from '../api/types';
+import './momentLocales';
 import { countDaysBetween, getOfficeTime, type Instant } from './officeTime';
 
 interface FormatOptions {
@@ -24,7 +26,6 @@ export function createFormatters({
   const timePattern = uses24HourClock
     ? 'HH:mm'
     : t('common.dateFormats.time12');
-  const numberFormat = new Intl.NumberFormat(`${language}-u-nu-latn`);
   const relativeDayNames = new Map([
     [-1, t('common.time.yesterday')],
     [0, t('common.time.today')],
@@ -88,7 +89,7 @@ export function createFormatters({
       : t('common.time.hoursAndMinutes', { hours, minutes });
   };
 
-  const formatNumber = (value: number) => numberFormat.format(value);
+  const formatNumber = createNumberFormatter(language);
 
   return {
     formatDate,
