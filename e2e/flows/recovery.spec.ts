@@ -7,7 +7,7 @@ import {
   signIn,
 } from '../support/actions.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRequests } from '../support/network.ts';
+import { failRequests, stallRequests } from '../support/network.ts';
 
 test('returns to Sign-in with a note when the session has expired', async ({
   page,
@@ -75,6 +75,20 @@ test('offers Retry over existing data when a refetch fails', async ({
 
   await expect(getButton(getToast(page), 'Retry')).toBeVisible();
   await expect(getText(page, /^No visits yet/)).toBeVisible();
+});
+
+test('keeps updating while an image download is stalled', async ({
+  page,
+  hrApi,
+}) => {
+  await hrApi.createVisit();
+  await stallRequests(page, '/files/*');
+  await signIn(page, 'hr');
+  await getButton(page, /^Meera Iyer/).click();
+
+  await getButton(page, 'Clock out').click();
+
+  await expect(getText(page, /^Left/)).toBeVisible();
 });
 
 test('restarts after a render error', async ({ page }) => {

@@ -6,12 +6,11 @@ export type Inspection = 'accessibility' | 'screenshots';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-// The last entry is the default device, on which the test continues.
-const DEVICES = [
-  { name: 'small', width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  { name: 'tablet', width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
-  { name: 'phone', width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-];
+const DEVICES = {
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+};
 
 /** Makes the app follow the browser's color scheme, and returns the function that inspects a screen in both. */
 export async function createScreenInspector(
@@ -26,19 +25,38 @@ export async function createScreenInspector(
   });
   const devTools = await page.context().newCDPSession(page);
 
-  async function saveScreenshots(fileName: string) {
-    for (const { name, insets, ...size } of DEVICES) {
-      await page.setViewportSize(size);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  async function emulateDevice({ insets, ...size }: typeof DEVICES.phone) {
+    await page.setViewportSize(size);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
+  async function runInBothThemes(
+    inspectTheme: (colorScheme: string) => Promise<unknown>,
+  ) {
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
       await waitForRendering(page);
-      await page.screenshot({
-        path: getProjectPath('build/screenshots', name, `${fileName}.png`),
-      });
+      await inspectTheme(colorScheme);
     }
   }
 
+  async function saveScreenshots(name: string) {
+    for (const [deviceName, device] of Object.entries(DEVICES)) {
+      await emulateDevice(device);
+      await runInBothThemes(colorScheme =>
+        page.screenshot({
+          path: getProjectPath(
+            'build/screenshots',
+            deviceName,
+            `${name}-${colorScheme}.png`,
+          ),
+        }),
+      );
+    }
+    await emulateDevice(DEVICES.phone);
+  }
+
   async function checkAccessibility(description: string) {
-    await waitForRendering(page);
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
@@ -55,14 +73,13 @@ export async function createScreenInspector(
     expect(findings, description).toEqual([]);
   }
 
-  return async function inspectScreen(name: string) {
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await (
-        inspection === 'screenshots' ? saveScreenshots : checkAccessibility
-      )(`${name}-${colorScheme}`);
-    }
-  };
+  await emulateDevice(DEVICES.phone);
+  return inspection === 'screenshots'
+    ? saveScreenshots
+    : (name: string) =>
+        runInBothThemes(colorScheme =>
+          checkAccessibility(`${name}-${colorScheme}`),
+        );
 }
 
 /** Waits for fonts and for enough frames to measure, lay out and draw a list. */

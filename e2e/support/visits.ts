@@ -30,12 +30,10 @@ export function selectOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-/** Sets a date or time field of the open sheet, and collapses its picker again. */
+/** Sets a date or time field of the open sheet. */
 export async function fillPicker(page: Page, label: string, value: string) {
-  const field = getButton(getSheet(page), new RegExp(`^${label}: `));
-  await field.click();
+  await getButton(getSheet(page), new RegExp(`^${label}: `)).click();
   await getSheet(page).getByLabel(label, { exact: true }).fill(value);
-  await field.click();
 }
 
 export async function saveClockOutTime(page: Page, time: string) {

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable } from 'react-native';
+import {
+  ActivityIndicator,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { selectIsOnline } from '../../redux/connectionSlice';
 import { useAppSelector } from '../../redux/typedHooks';
 import {
@@ -104,6 +110,8 @@ export function Button({
         {...sharedProps}
       >
         {content}
+        {/* Android sends touches only to the children of a disabled view. */}
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
       </Pressable>
     );
   }
@@ -112,7 +120,10 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       radius="full"
-      onPress={onPress}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
       {...sharedProps}
     >
       {content}

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   getTint,
   radii,
@@ -23,6 +24,7 @@ interface NoticeProps {
 /** A message on a tinted strip, which can link to its subject. */
 export function Notice({ icon, tone, message, onPress }: NoticeProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? message : undefined);
   const content = (
     <Row
       aria-live="polite"

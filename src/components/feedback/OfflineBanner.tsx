@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import { selectClockOffsetMs } from '../../redux/clockSlice';
 import { selectIsOnline, selectLastSyncMs } from '../../redux/connectionSlice';
@@ -23,6 +24,7 @@ function BannerContent() {
   const user = useAppSelector(selectCurrentUser);
   const lastSyncMs = useAppSelector(selectLastSyncMs);
   const offsetMs = useAppSelector(selectClockOffsetMs);
+  useAnnouncement(t('common.offline.banner'));
   return (
     <Row
       role="alert"

@@ -8,12 +8,14 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 
-const DURATIONS_MS = { success: 2_500, offline: 3_000, error: 6_000 };
+const DURATIONS_MS = { success: 2_500, offline: 3_000, error: 8_000 };
 
 export interface ToastContent {
   kind: keyof typeof DURATIONS_MS;
   message: string;
   onRetry?(): void;
+  /** Does not replace a visible toast that offers Retry. */
+  isLowPriority?: boolean;
 }
 
 /** Shows a toast, and returns a function that hides it unless another has replaced it. */
@@ -28,21 +30,22 @@ export { useToast };
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const showToast = useCallback<ShowToast>(content => {
-    setToast(content);
+    setToast(current =>
+      content.isLowPriority && current?.onRetry ? current : content,
+    );
     return () => setToast(current => (current === content ? null : current));
   }, []);
 
   useEffect(() => {
-    if (toast) {
-      Toast.show({
-        type: 'message',
-        props: { toast },
-        visibilityTime: DURATIONS_MS[toast.kind],
-      });
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    } else {
+    if (!toast) {
       Toast.hide();
+      return undefined;
     }
+    const visibilityTime = DURATIONS_MS[toast.kind];
+    Toast.show({ type: 'message', props: { toast }, visibilityTime });
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), visibilityTime);
+    return () => clearTimeout(timer);
   }, [toast]);
   return <ToastContext value={showToast}>{children}</ToastContext>;
 }

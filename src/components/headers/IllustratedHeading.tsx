@@ -6,7 +6,7 @@ import { Text } from '../text/Text';
 
 interface IllustratedHeadingProps extends PropsWithChildren {
   title: string;
-  subtitle: string;
+  subtitle?: string;
 }
 
 /** A centered title and subtitle below the children: an illustration or an avatar. */
@@ -22,9 +22,11 @@ export function IllustratedHeading({
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text color="textSecondary" align="center">
-          {subtitle}
-        </Text>
+        {subtitle ? (
+          <Text color="textSecondary" align="center">
+            {subtitle}
+          </Text>
+        ) : null}
       </Column>
     </Column>
   );

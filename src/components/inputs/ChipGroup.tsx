@@ -7,9 +7,10 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  wrap = true,
+}: ChoiceProps<Value> & { wrap?: boolean }) {
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap>
+    <Row role="radiogroup" aria-label={label} gap="sm" wrap={wrap}>
       {options.map(option => (
         <Chip
           key={option.value}

@@ -31,7 +31,10 @@ export function DateField({
           value={value}
           minDate={minDate}
           maxDate={maxDate}
-          onChange={onChange}
+          onChange={date => {
+            onChange(date);
+            setIsPickerOpen(false);
+          }}
           onClose={() => setIsPickerOpen(false)}
         />
       ) : null}

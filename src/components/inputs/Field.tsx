@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../themes';
 import { Row } from '../layout/Flex';
 import { FormScrollContext } from '../layout/FormScrollView';
@@ -36,6 +37,7 @@ export function Field({
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const invalidViews = useContext(FormScrollContext)?.invalidViews;
 
+  useAnnouncement(error);
   useEffect(() => {
     const view = viewRef.current;
     if (!error || !view) {

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { Keyboard } from 'react-native';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconComponent } from '../icons/Icon';
 import { Column } from '../layout/Flex';
@@ -38,7 +39,10 @@ export function SelectField({
           isExpanded && styles.focused,
           Boolean(fieldProps.error) && styles.invalid,
         ]}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
       >
         {icon ? <Icon icon={icon} color="textSecondary" /> : null}
         <Column fill>

@@ -14,6 +14,7 @@ import {
   StyleSheet,
   TextInput,
   View,
+  type LayoutChangeEvent,
 } from 'react-native';
 import { spacing } from '../../themes';
 import { useContentPadding } from './Screen';
@@ -72,13 +73,25 @@ export function FormScrollView({
     return () => cancelAnimationFrame(frame);
   }, [formScroll, rejectionCount, revealTopmostView]);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      revealTopmostView(input ? [input] : []);
-    });
-    return () => subscription.remove();
+  const revealFocusedInput = useCallback(() => {
+    const input =
+      Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    revealTopmostView(input ? [input] : []);
   }, [revealTopmostView]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
+
+  // On Android, the view shrinks only after keyboardDidShow.
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealFocusedInput();
+  };
 
   return (
     <ScrollView
@@ -88,9 +101,7 @@ export function FormScrollView({
       keyboardShouldPersistTaps="handled"
       scrollEnabled={isScrollEnabled}
       scrollEventThrottle={16}
-      onLayout={({ nativeEvent }) =>
-        (viewportRef.current.height = nativeEvent.layout.height)
-      }
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) =>
         (viewportRef.current.top = nativeEvent.contentOffset.y)
       }

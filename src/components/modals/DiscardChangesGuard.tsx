@@ -4,11 +4,12 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { Sheet } from './Sheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
 
-/** Asks before a screen with unsaved changes is left. */
+/** Asks before a screen with unsaved changes is left. During a write, which cannot be discarded, it stays. */
 export function DiscardChangesGuard({
   submission,
 }: {
@@ -22,7 +23,8 @@ export function DiscardChangesGuard({
   usePreventRemove(submission.isDirty, ({ data: { action } }) => {
     if (submission.getIsSaved()) {
       navigation.dispatch(action);
-    } else {
+    } else if (!submission.isSubmitting) {
+      Keyboard.dismiss();
       setBlockedAction(action);
     }
   });

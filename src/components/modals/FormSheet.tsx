@@ -28,6 +28,14 @@ export function FormSheet({
     onKeep: () => setIsConfirmingDiscard(false),
   });
 
+  const requestClose = () => {
+    if (!submission.isDirty) {
+      onClose();
+    } else if (!submission.isSubmitting) {
+      setIsConfirmingDiscard(true);
+    }
+  };
+
   if (isConfirmingDiscard) {
     return <Sheet {...prompt} />;
   }
@@ -42,13 +50,5 @@ export function FormSheet({
       {footer}
     </>
   );
-  return (
-    <Sheet
-      footer={buttons}
-      onClose={
-        submission.isDirty ? () => setIsConfirmingDiscard(true) : onClose
-      }
-      {...sheetProps}
-    />
-  );
+  return <Sheet footer={buttons} onClose={requestClose} {...sheetProps} />;
 }

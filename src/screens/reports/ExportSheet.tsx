@@ -32,6 +32,7 @@ export function ExportSheet({
   const today = useToday();
   const [progress, setProgress] = useState(0);
   const isCancelledRef = useRef(false);
+  const abortDownloadRef = useRef<() => void>(null);
 
   const { runWrite: runExport, isWriting: isExporting } = useWrite({
     write: async (request: ExportRequest) => {
@@ -41,20 +42,22 @@ export function ExportSheet({
         { ...request, onProgress: setProgress },
         { track: false },
       );
-      const dataUrl = await dispatch(download).unwrap();
-      if (!isCancelledRef.current) {
-        await sharing.shareFile({
-          name: `foyer-${request.kind}-${today}.xlsx`,
-          type: XLSX_TYPE,
-          base64: dataUrl.slice(dataUrl.indexOf(',') + 1),
-        });
-      }
+      const pendingDownload = dispatch(download);
+      abortDownloadRef.current = pendingDownload.abort;
+      const dataUrl = await pendingDownload.unwrap();
+      await sharing.shareFile({
+        name: `foyer-${request.kind}-${today}.xlsx`,
+        type: XLSX_TYPE,
+        base64: dataUrl.slice(dataUrl.indexOf(',') + 1),
+      });
     },
     onSuccess: onClose,
+    handleError: () => isCancelledRef.current,
   });
 
   const cancelExport = () => {
     isCancelledRef.current = true;
+    abortDownloadRef.current?.();
     onClose();
   };
 

@@ -17,6 +17,8 @@ export const ALL_TOPICS: Topic[] = [
 export const api = createApi({
   baseQuery,
   tagTypes: ALL_TOPICS,
+  // By default, one slow download would hold back every refetch.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

@@ -28,7 +28,7 @@ export interface ApiRequest extends AxiosRequestConfig {
 /** Sends every API request, and applies what its outcome says about the session and the connection. */
 export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { file, ...request },
-  { dispatch, extra, getState },
+  { dispatch, extra, getState, signal },
 ) => {
   // RTK Query types both as unknown; createAppStore supplies them.
   const platform = extra as Platform;
@@ -40,6 +40,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     : request;
   const result = await sendRequest({
     ...config,
+    signal,
     baseURL: platform.config.apiBaseUrl,
     headers: {
       ...config.headers,
@@ -48,7 +49,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   });
 
   // A response to an earlier session says nothing about the current one.
-  if (token !== getToken()) {
+  if (token !== getToken() || signal.aborted) {
     return result;
   }
   if (!result.error) {
