@@ -31,7 +31,8 @@ func filterVisits(db *gorm.DB, query visit.Query) *gorm.DB {
 		db = db.Where("status = 'inside'")
 	}
 	if query.PurposeID != "" {
-		db = db.Where("purpose_id = ?", query.PurposeID)
+		// With a plain =, the planner would drop purpose_id from the order of ListVisits.
+		db = db.Where("purpose_id = ANY(?)", formatArray([]string{query.PurposeID}))
 	}
 	if query.FreeTextOnly {
 		db = db.Where("purpose_id IS NULL")
@@ -81,6 +82,11 @@ func (r VisitRepository) ListVisits(ctx context.Context, query visit.Query, wind
 	return listRows[visit.Visit](ctx, r.Database, func(db *gorm.DB) *gorm.DB {
 		if window.After != nil {
 			db = db.Where("(clock_in, id) < (?, ?)", window.After.Key, window.After.ID)
+		}
+		// This selects visits_by_purpose. Filtering visits_by_clock_in would read every visit since the
+		// purpose was last used. InsideOnly has the smaller visits_inside.
+		if query.PurposeID != "" && !query.InsideOnly {
+			db = db.Order("purpose_id DESC")
 		}
 		return filterVisits(selectVisits(db), query).Order("clock_in DESC, id DESC").Limit(window.Limit)
 	})

@@ -40,6 +40,7 @@ func TestSearchVisitors_MatchesNormalizedText(t *testing.T) {
 		"lukasz sorensen": {"Łukasz Sørensen"},
 		"王":               {"王小雨"},
 		"小雨":              {"王小雨"},
+		"雨小":              nil,
 		"diaz linen":      nil,
 	} {
 		assert.Equal(t, expected, listValues(office.HR, "/visitors?q="+url.QueryEscape(query), "name"), query)
