@@ -70,6 +70,7 @@ test('shows the employee that their guest has arrived, and no visitor or visit d
   await getInput(page, 'Name').fill('Hana Sato');
   await getButton(page, 'Done').click();
   await getButton(page, 'Book room').click();
+  await getButton(page, 'Boardroom, 14:00 – 15:00, Booked').click();
   await expect(getText(page, 'Organizer')).toBeVisible();
 
   const hrPage = await openSecondPhone('hr');

@@ -48,6 +48,16 @@ for (const path of ['/visitors', '/visits']) {
   });
 }
 
+test('shows that the visitor is inside after a lost /visits response', async ({
+  page,
+}) => {
+  await dropNextResponse(page, '/visits');
+
+  await getButton(page, 'Check in').click();
+
+  await expect(getButton(page, /^Already inside/)).toBeVisible();
+});
+
 test('repeats only the failed request on Retry', async ({ page }) => {
   await takeIdPhoto(page);
   await failRequests(page, '/visits', 'POST');
