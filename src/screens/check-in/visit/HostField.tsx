@@ -2,7 +2,6 @@ import UserCheck from 'lucide-react-native/icons/user-round-check';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { SelectField, UserPickerSheet } from '../../../components';
 import type { User } from '../../../services/api/types';
 import { buildHostValues, type CheckInFormValues } from '../checkInForm';
@@ -34,7 +33,6 @@ export function HostField({ onOpenPicker }: { onOpenPicker(): void }) {
         placeholder={t('checkIn.visit.hostPlaceholder')}
         error={fieldState.error?.message}
         onPress={() => {
-          Keyboard.dismiss();
           onOpenPicker();
           setIsSheetOpen(true);
         }}

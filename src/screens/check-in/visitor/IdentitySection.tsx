@@ -2,7 +2,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import {
   Column,
   FieldRow,
@@ -86,7 +85,6 @@ function IdTypeField({ onOpenPicker }: IdentitySectionProps) {
         placeholder={t('checkIn.identity.idTypePlaceholder')}
         error={fieldState.error?.message}
         onPress={() => {
-          Keyboard.dismiss();
           onOpenPicker?.();
           setIsSheetOpen(true);
         }}
