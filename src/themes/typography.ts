@@ -5,15 +5,16 @@ export const fontFamilies = {
   bold: 'NotoSans-Bold',
 } as const;
 
+/** Each `lineHeight` is at least 1.4 × `fontSize`; less clips the vowel signs below Devanagari and Bengali letters. */
 export const textVariants = {
-  display: { fontSize: 30, lineHeight: 38, fontFamily: fontFamilies.bold },
-  title: { fontSize: 24, lineHeight: 32, fontFamily: fontFamilies.bold },
-  heading: { fontSize: 17, lineHeight: 24, fontFamily: fontFamilies.bold },
-  button: { fontSize: 16, lineHeight: 22, fontFamily: fontFamilies.medium },
-  body: { fontSize: 15, lineHeight: 20, fontFamily: fontFamilies.regular },
+  display: { fontSize: 30, lineHeight: 42, fontFamily: fontFamilies.bold },
+  title: { fontSize: 24, lineHeight: 36, fontFamily: fontFamilies.bold },
+  heading: { fontSize: 17, lineHeight: 25, fontFamily: fontFamilies.bold },
+  button: { fontSize: 16, lineHeight: 23, fontFamily: fontFamilies.medium },
+  body: { fontSize: 15, lineHeight: 22, fontFamily: fontFamilies.regular },
   label: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.medium },
-  caption: { fontSize: 13, lineHeight: 18, fontFamily: fontFamilies.regular },
-  badge: { fontSize: 12, lineHeight: 16, fontFamily: fontFamilies.medium },
+  caption: { fontSize: 13, lineHeight: 19, fontFamily: fontFamilies.regular },
+  badge: { fontSize: 12, lineHeight: 17, fontFamily: fontFamilies.medium },
 } as const;
 
 export type FontWeight = keyof typeof fontFamilies;
