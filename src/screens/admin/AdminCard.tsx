@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { getTint, radii, spacing, useTheme } from '../../themes';
 
-export const ADMIN_CARD_HEIGHT = 70;
+export const ADMIN_CARD_HEIGHT = 73;
 
 interface AdminCardProps {
   icon: IconComponent;

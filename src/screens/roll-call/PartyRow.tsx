@@ -44,6 +44,8 @@ function PartyCard({ entry, markedAtMs }: Party) {
           name={name}
           detail={joinDetails(
             markedAtMs !== undefined && formatTime(markedAtMs),
+            entry.partySize > 1 &&
+              t('rollCall.party', { partySize: entry.partySize }),
             hostText,
           )}
         />

@@ -15,7 +15,7 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
     <Column gap="sm" style={styles.summary}>
       <IllustratedHeading
         title={visitor.name || t('common.anonymizedVisitor')}
-        subtitle={visitor.company ?? ''}
+        subtitle={visitor.company}
       >
         <Avatar name={visitor.name} size={84} />
       </IllustratedHeading>
