@@ -1,24 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../themes';
 import { useContentPadding } from '../layout/Screen';
-import { QueryView, type QueryResult, type QueryViewProps } from './QueryView';
+import { QueryView, type QueryViewProps } from './QueryView';
+import {
+  useNextPageRequest,
+  usePageEviction,
+  type ListQueryResult,
+} from './usePaging';
 import { useRefreshControl } from './useRefreshControl';
-
-interface ListQueryResult<Data> extends QueryResult<Data> {
-  originalArgs?: unknown;
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  fetchNextPage?(): unknown;
-}
 
 interface ListProps<Data, Item> {
   query: ListQueryResult<Data>;
@@ -77,6 +69,7 @@ function List<Data, Item>({
   const items = useMemo(() => getItems(data), [data, getItems]);
   const [isAtTop, setIsAtTop] = useState(true);
   const requestNextPage = useNextPageRequest(query);
+  usePageEviction(query, isAtTop);
   return (
     <FlashList
       data={items}
@@ -109,24 +102,6 @@ function List<Data, Item>({
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );
-}
-
-/** Returns a function that loads the next page, waiting first for a refetch in progress, which would swallow the request. */
-function useNextPageRequest({
-  isFetching,
-  hasNextPage,
-  fetchNextPage,
-}: ListQueryResult<unknown>) {
-  const [isRequested, setIsRequested] = useState(false);
-  useEffect(() => {
-    if (isRequested && !isFetching) {
-      setIsRequested(false);
-      if (hasNextPage) {
-        fetchNextPage?.();
-      }
-    }
-  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
-  return () => setIsRequested(true);
 }
 
 const styles = StyleSheet.create({

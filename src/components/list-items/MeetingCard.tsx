@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters, useNow } from '../../hooks/useOfficeTime';
@@ -29,6 +29,10 @@ export const MeetingCard = memo(function MeetingCardContent({
   const user = useCurrentUser();
   const { formatMinute, formatRelativeDate } = useFormatters();
   const status = getBookingStatus(booking, useNow());
+  const openMeeting = useCallback(
+    () => navigation.navigate('MeetingDetail', { bookingId: booking.id }),
+    [booking.id, navigation],
+  );
   return (
     <TimeCard
       time={formatMinute(booking.startMin)}
@@ -45,9 +49,7 @@ export const MeetingCard = memo(function MeetingCardContent({
         label: t(`meetings.status.${status}`),
         tone: BOOKING_STATUS_TONES[status],
       }}
-      onPress={() =>
-        navigation.navigate('MeetingDetail', { bookingId: booking.id })
-      }
+      onPress={openMeeting}
     />
   );
 }, arePropsEqual);

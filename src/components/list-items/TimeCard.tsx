@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../../themes';
+import { arePropsEqual } from '../../utils/equality';
 import { Touchable } from '../buttons/Touchable';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
@@ -13,11 +15,12 @@ interface TimeCardProps {
   title: string;
   subtitle: string;
   status: BadgeProps;
+  /** With a stable identity, the minute tick re-renders only the cards whose text changed. */
   onPress(): void;
 }
 
 /** The list card of a visit or a meeting: a status bar, a time column and two lines of text. */
-export function TimeCard({
+export const TimeCard = memo(function TimeCardContent({
   time,
   timeDetail,
   title,
@@ -54,7 +57,7 @@ export function TimeCard({
       </Card>
     </Touchable>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(colors => ({
   timeColumn: {

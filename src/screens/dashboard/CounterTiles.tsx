@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar-days';
 import LogIn from 'lucide-react-native/icons/log-in';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Users from 'lucide-react-native/icons/users-round';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import {
@@ -18,7 +19,11 @@ import { useHomeNavigation } from './useHomeNavigation';
 
 const MIN_TILE_WIDTH = 130;
 
-export function CounterTiles({ dashboard }: { dashboard: Dashboard }) {
+export const CounterTiles = memo(function CounterTilesContent({
+  dashboard,
+}: {
+  dashboard: Dashboard;
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useHomeNavigation();
@@ -58,7 +63,7 @@ export function CounterTiles({ dashboard }: { dashboard: Dashboard }) {
       </View>
     </>
   );
-}
+});
 
 interface TileProps {
   icon: IconComponent;

@@ -1,5 +1,6 @@
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { Fragment } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -15,7 +16,11 @@ import { VisitRow } from '../visits/VisitRow';
 import { useHomeNavigation } from './useHomeNavigation';
 import { useSetupSteps } from './useSetupSteps';
 
-export function RecentVisits({ visits }: { visits: Visit[] }) {
+export const RecentVisits = memo(function RecentVisitsContent({
+  visits,
+}: {
+  visits: Visit[];
+}) {
   const { t } = useTranslation();
   const navigation = useHomeNavigation();
   const { formatRelativeDate } = useFormatters();
@@ -51,7 +56,7 @@ export function RecentVisits({ visits }: { visits: Visit[] }) {
       ))}
     </>
   );
-}
+});
 
 /** Below the setup card, an illustration would push the message off the screen. */
 function NoVisitsMessage() {

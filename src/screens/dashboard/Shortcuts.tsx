@@ -3,13 +3,14 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings-2';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable, type IconComponent } from '../../components';
 import { createThemedStyles, spacing } from '../../themes';
 import { useHomeNavigation } from './useHomeNavigation';
 
-export function Shortcuts() {
+export const Shortcuts = memo(function ShortcutsContent() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useHomeNavigation();
@@ -42,7 +43,7 @@ export function Shortcuts() {
       />
     </View>
   );
-}
+});
 
 interface ShortcutProps {
   icon: IconComponent;

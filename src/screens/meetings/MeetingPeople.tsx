@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, PersonRow, SectionHeader } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
@@ -5,7 +6,11 @@ import type { Booking } from '../../services/api/types';
 import { getGuestName } from '../../utils/guestName';
 import { joinDetails } from '../../utils/text';
 
-export function MeetingPeople({ booking }: { booking: Booking }) {
+export const MeetingPeople = memo(function MeetingPeopleContent({
+  booking,
+}: {
+  booking: Booking;
+}) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   return (
@@ -54,4 +59,4 @@ export function MeetingPeople({ booking }: { booking: Booking }) {
       </ListCard>
     </>
   );
-}
+});

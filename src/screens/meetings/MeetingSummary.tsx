@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
@@ -25,7 +26,11 @@ import {
 const MAX_DISPLAY_TITLE_LENGTH = 60;
 
 /** A meeting's status, title, room, time and agenda. */
-export function MeetingSummary({ booking }: { booking: Booking }) {
+export const MeetingSummary = memo(function MeetingSummaryContent({
+  booking,
+}: {
+  booking: Booking;
+}) {
   const { t } = useTranslation();
   const { formatDate, formatTimeRange } = useFormatters();
   const status = getBookingStatus(booking, useNow());
@@ -97,4 +102,4 @@ export function MeetingSummary({ booking }: { booking: Booking }) {
       ) : null}
     </>
   );
-}
+});

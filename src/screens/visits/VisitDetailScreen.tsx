@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   QueryView,
@@ -9,6 +10,7 @@ import {
   TimeZoneNote,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import type { VisitDetail } from '../../services/api/types';
 import { useGetVisitQuery } from '../../services/api/visitsApi';
 import { VisitorDetails } from '../visitors/VisitorDetails';
 import { CheckInConfirmation } from './detail/CheckInConfirmation';
@@ -38,26 +40,39 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
             {isNewCheckIn && visit.status === 'inside' ? (
               <CheckInConfirmation />
             ) : null}
-            <VisitorLink visitor={visit.visitor} />
-            <VisitTimesCard visit={visit} />
-            <VisitFields visit={visit} />
-            <VisitorDetails visitor={visit.visitor} />
-            {visit.visitor.anonymizedAt ? null : (
-              <>
-                <ImageThumbnails
-                  signaturePath={visit.signaturePath}
-                  idPhotoPath={visit.visitor.idPhotoPath}
-                />
-                <NotesCard visit={visit} />
-              </>
-            )}
-            {visit.noticeText ? <SignedNotice text={visit.noticeText} /> : null}
+            <VisitSections visit={visit} />
           </ScrollContent>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+/** A refetch that returns equal data keeps the identity of `visit`. */
+const VisitSections = memo(function VisitSectionsContent({
+  visit,
+}: {
+  visit: VisitDetail;
+}) {
+  return (
+    <>
+      <VisitorLink visitor={visit.visitor} />
+      <VisitTimesCard visit={visit} />
+      <VisitFields visit={visit} />
+      <VisitorDetails visitor={visit.visitor} />
+      {visit.visitor.anonymizedAt ? null : (
+        <>
+          <ImageThumbnails
+            signaturePath={visit.signaturePath}
+            idPhotoPath={visit.visitor.idPhotoPath}
+          />
+          <NotesCard visit={visit} />
+        </>
+      )}
+      {visit.noticeText ? <SignedNotice text={visit.noticeText} /> : null}
+    </>
+  );
+});
 
 function VisitDetailSkeleton() {
   return (

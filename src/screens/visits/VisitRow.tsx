@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimeCard } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
@@ -15,6 +15,10 @@ function VisitCard({ visit }: { visit: Visit }) {
   const summary = useVisitSummary(visit);
   const name = visit.visitorName || t('common.anonymizedVisitor');
   const companionCount = visit.partySize - 1;
+  const openVisit = useCallback(
+    () => navigation.navigate('VisitDetail', { visitId: visit.id }),
+    [navigation, visit.id],
+  );
   return (
     <TimeCard
       time={summary.clockInText}
@@ -33,7 +37,7 @@ function VisitCard({ visit }: { visit: Visit }) {
         t('visits.row.host', { name: visit.hostName }),
       )}
       status={summary.badge}
-      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      onPress={openVisit}
     />
   );
 }
