@@ -1,4 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -31,12 +33,16 @@ export function CurvedTabBar({
   const { width } = useWindowDimensions();
   const height = BAR_HEIGHT + insets.bottom;
 
+  const selectTab = useCallback(
+    (route: Route<string>) => navigation.navigate(route.name, route.params),
+    [navigation],
+  );
   const tabs = state.routes.map((route, index) => (
     <TabButton
       key={route.key}
-      routeName={route.name}
+      route={route}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(route.name, route.params)}
+      onSelect={selectTab}
     />
   ));
 

@@ -1,7 +1,9 @@
+import type { Route } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import House from 'lucide-react-native/icons/house';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
@@ -14,16 +16,20 @@ const TABS = [
 ] as const;
 
 interface TabButtonProps {
-  routeName: string;
+  route: Route<string>;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(route: Route<string>): void;
 }
 
-export function TabButton({ routeName, isSelected, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButtonContent({
+  route,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
   const { t } = useTranslation();
-  const tab = TABS.find(candidate => candidate.routeName === routeName);
+  const tab = TABS.find(candidate => candidate.routeName === route.name);
   if (!tab) {
-    throw new Error(`routeName ${routeName} is not in TABS`);
+    throw new Error(`route.name ${route.name} is not in TABS`);
   }
   const color = isSelected ? 'accentText' : 'textSecondary';
   return (
@@ -31,7 +37,7 @@ export function TabButton({ routeName, isSelected, onPress }: TabButtonProps) {
       role="tab"
       aria-selected={isSelected}
       style={styles.tab}
-      onPress={onPress}
+      onPress={() => onSelect(route)}
     >
       <Icon icon={tab.icon} color={color} size={22} />
       {/* As in the system's tab bars, the label keeps its size. */}
@@ -45,7 +51,7 @@ export function TabButton({ routeName, isSelected, onPress }: TabButtonProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },

@@ -12,6 +12,9 @@ import {
 } from './usePaging';
 import { useRefreshControl } from './useRefreshControl';
 
+// FlashList's pool of off-screen rows has no default limit, and grows during fast scrolling.
+const MAX_POOLED_ROW_COUNT = 10;
+
 interface ListProps<Data, Item> {
   query: ListQueryResult<Data>;
   getItems(data: Data): Item[];
@@ -93,6 +96,10 @@ function List<Data, Item>({
       keyboardShouldPersistTaps="handled"
       // At the top, a new first row should come into view.
       maintainVisibleContentPosition={{ disabled: isAtTop || !anchorsScroll }}
+      // An unpaged list is bounded by its data, and its rows can be costly to mount again.
+      maxItemsInRecyclePool={
+        query.fetchNextPage ? MAX_POOLED_ROW_COUNT : undefined
+      }
       refreshControl={useRefreshControl(query.refetch)}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
