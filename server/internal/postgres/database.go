@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
+	"golang.org/x/sync/semaphore"
 	gormpostgres "gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -23,7 +24,9 @@ import (
 )
 
 const (
-	poolSize               = 8
+	poolSize = 8
+	// querySlotCount is the number of a pool's connections that run queries outside transactions.
+	querySlotCount         = 4
 	sharedReadSlotCount    = 2
 	connectTimeout         = 5 * time.Second
 	idleTimeout            = time.Minute
@@ -38,11 +41,19 @@ var databaseRoles = map[account.Role]string{
 	account.RoleEmployee: "foyer_employee",
 }
 
+// rolePool holds the connections of one database role.
+type rolePool struct {
+	db *gorm.DB
+	// querySlots serves waiting queries in order of arrival. database/sql picks one at random, which
+	// makes some requests wait several times as long as others.
+	querySlots *semaphore.Weighted
+}
+
 // Database holds one connection pool per role. The role of the context's caller selects the pool,
 // so PostgreSQL's grants apply to every query.
 type Database struct {
 	ownerConfig *pgx.ConnConfig
-	pools       map[account.Role]*gorm.DB
+	pools       map[account.Role]rolePool
 	sharedReads *coalesce.Group
 	// userDirectory is nil until getUserDirectory has loaded it.
 	userDirectory atomic.Pointer[userDirectory]
@@ -58,13 +69,15 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	// Compiling a report query takes longer than running it.
 	config.RuntimeParams["jit"] = "off"
 
-	database := &Database{ownerConfig: config, pools: map[account.Role]*gorm.DB{}, sharedReads: coalesce.NewGroup(sharedReadSlotCount)}
+	database := &Database{ownerConfig: config, pools: map[account.Role]rolePool{}, sharedReads: coalesce.NewGroup(sharedReadSlotCount)}
 	for role, databaseRole := range databaseRoles {
-		if database.pools[role], err = openPool(config.Copy(), databaseRole); err != nil {
+		db, err := openPool(config.Copy(), databaseRole)
+		if err != nil {
 			return nil, err
 		}
+		database.pools[role] = rolePool{db: db, querySlots: semaphore.NewWeighted(querySlotCount)}
 	}
-	if err := database.pools[account.RoleSystem].WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+	if err := database.pools[account.RoleSystem].db.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
 		return nil, errors.Join(fmt.Errorf("cannot connect to the database at DATABASE_URL: %w", err), database.Close())
 	}
 	return database, nil
@@ -74,7 +87,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 func (d *Database) Close() error {
 	var errs []error
 	for _, pool := range d.pools {
-		connections, err := pool.DB()
+		connections, err := pool.db.DB()
 		if err == nil {
 			err = connections.Close()
 		}
@@ -105,14 +118,26 @@ func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
 	return nil
 }
 
-// runQuery calls query with the caller's pool and translates its error.
-func (d *Database) runQuery(ctx context.Context, query func(db *gorm.DB) error) error {
+func (d *Database) getCallerPool(ctx context.Context) (rolePool, error) {
 	role := account.GetCaller(ctx).User.Role
 	pool, ok := d.pools[role]
 	if !ok {
-		return fmt.Errorf("no database pool for caller role %q", role)
+		return rolePool{}, fmt.Errorf("no database pool for caller role %q", role)
 	}
-	return translateError(query(pool.WithContext(ctx)))
+	return pool, nil
+}
+
+// runQuery calls query with the caller's pool and translates its error.
+func (d *Database) runQuery(ctx context.Context, query func(db *gorm.DB) error) error {
+	pool, err := d.getCallerPool(ctx)
+	if err != nil {
+		return err
+	}
+	if err := pool.querySlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer pool.querySlots.Release(1)
+	return translateError(query(pool.db.WithContext(ctx)))
 }
 
 // runTransaction calls write in a READ COMMITTED transaction.
@@ -122,13 +147,15 @@ func (d *Database) runTransaction(ctx context.Context, write func(tx *gorm.DB) e
 
 // runTransactionAt calls write in a transaction, and repeats it after a serialization failure or a deadlock.
 func (d *Database) runTransactionAt(ctx context.Context, isolation sql.IsolationLevel, write func(tx *gorm.DB) error) error {
-	return d.runQuery(ctx, func(db *gorm.DB) error {
-		for attempt := 1; attempt <= maxTransactionAttempts; attempt++ {
-			if err := db.Transaction(write, &sql.TxOptions{Isolation: isolation}); !isRetryable(err) {
-				return err
-			}
-			time.Sleep(rand.N(time.Duration(attempt) * retryDelayStep))
+	pool, err := d.getCallerPool(ctx)
+	if err != nil {
+		return err
+	}
+	for attempt := 1; attempt <= maxTransactionAttempts; attempt++ {
+		if err := pool.db.WithContext(ctx).Transaction(write, &sql.TxOptions{Isolation: isolation}); !isRetryable(err) {
+			return translateError(err)
 		}
-		return apperror.New(apperror.Unavailable, "transaction conflicted %d times", maxTransactionAttempts)
-	})
+		time.Sleep(rand.N(time.Duration(attempt) * retryDelayStep))
+	}
+	return apperror.New(apperror.Unavailable, "transaction conflicted %d times", maxTransactionAttempts)
 }

@@ -25,7 +25,7 @@ var models = []any{
 
 // Migrate applies AutoMigrate and then the SQL migrations. Concurrent calls run one after another.
 func (d *Database) Migrate(ctx context.Context) error {
-	owner := d.pools[account.RoleSystem].WithContext(ctx)
+	owner := d.pools[account.RoleSystem].db.WithContext(ctx)
 	connections, err := owner.DB()
 	if err != nil {
 		return err
