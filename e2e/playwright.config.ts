@@ -20,7 +20,8 @@ export default defineConfig<ProjectOptions>({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: chromiumPath },
+    // Without a GPU, Chromium's emulation of one is slower than software rendering.
+    launchOptions: { executablePath: chromiumPath, args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
     locale: 'en-GB',

@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getText,
   getToast,
   readPhoneStorage,
@@ -12,7 +13,6 @@ import {
   listVisitors,
   listVisits,
   selectHost,
-  selectPurpose,
   startCheckIn,
   submitCheckIn,
 } from '../support/checkIn.ts';
@@ -48,7 +48,7 @@ test('saves every field of the form', async ({ page, hrApi }) => {
   await startCheckIn(page);
   await fillCheckInForm(page);
   await getInput(page, 'Email').fill('meera@northwind.example');
-  await selectPurpose(page, 'Other');
+  await getRadio(page, 'Other').click();
   await getInput(page, 'Reason for the visit').fill('Fire inspection');
   await getInput(page, 'Department').fill('Facilities');
   await getButton(page, 'Increase Party size').click();
@@ -79,7 +79,7 @@ test('saves every field of the form', async ({ page, hrApi }) => {
 
 test('marks every required field of an empty form', async ({ page }) => {
   await startCheckIn(page);
-  await selectPurpose(page, 'Other');
+  await getRadio(page, 'Other').click();
 
   await getButton(page, 'Check in').click();
 
@@ -102,7 +102,7 @@ test('deselects a purpose that HR deactivates', async ({ page, hrApi }) => {
   });
   await startCheckIn(page);
   await fillCheckInForm(page);
-  await selectPurpose(page, 'Audit');
+  await getRadio(page, 'Audit').click();
 
   await hrApi.requestJson('PATCH', `/purposes/${id}`, { active: false });
   await expect(getText(page, 'Audit')).toBeHidden();

@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getSheet,
   getText,
   signIn,
@@ -13,7 +14,6 @@ import {
   openNewCheckIn,
   SAMPLE_VISITOR,
   selectExistingVisitor,
-  selectPurpose,
   startCheckIn,
   submitCheckIn,
 } from '../support/checkIn.ts';
@@ -31,7 +31,7 @@ test('Acceptance check 4: Repeat check-in', async ({ page, hrApi }) => {
   await openNewestVisitor(page);
 
   await getButton(page, 'Check in again').click();
-  await selectPurpose(page, 'Interview');
+  await getRadio(page, 'Interview').click();
   await getButton(page, 'Increase Party size').click();
   await drawSignature(page);
   await submitCheckIn(page);
@@ -61,7 +61,7 @@ test('checks a returning visitor in with the phone number, 4 taps and a signatur
   await page.keyboard.type('07700900123');
   await getButton(page, 'Use existing visitor').click();
   await expect(getButton(page, 'Host: Sara Lind')).toBeVisible();
-  await selectPurpose(page, 'Delivery');
+  await getRadio(page, 'Delivery').click();
   await drawSignature(page);
   await submitCheckIn(page);
 
@@ -222,7 +222,7 @@ test("saves a returning visitor's corrected details", async ({
 
   await getButton(page, 'Edit details').click();
   await getInput(page, 'Company').fill('Southgate');
-  await selectPurpose(page, 'Meeting');
+  await getRadio(page, 'Meeting').click();
   await drawSignature(page);
   await submitCheckIn(page);
 
@@ -254,7 +254,7 @@ test("adds a visit while yesterday's stays a missed clock-out", async ({
   await selectExistingVisitor(page);
   await expect(getButton(page, /^Already inside/)).toBeVisible();
 
-  await selectPurpose(page, 'Meeting');
+  await getRadio(page, 'Meeting').click();
   await drawSignature(page);
   await submitCheckIn(page);
 

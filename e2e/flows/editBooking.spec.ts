@@ -1,7 +1,12 @@
-import { getButton, getInput, getSheet, getText } from '../support/actions.ts';
+import {
+  getButton,
+  getInput,
+  getRadio,
+  getSheet,
+  getText,
+} from '../support/actions.ts';
 import {
   addGuest,
-  getRadio,
   getSlots,
   listOwnBookings,
   openOwnMeeting,

@@ -1,9 +1,11 @@
-import { getButton, getInput, openTab, signIn } from '../support/actions.ts';
 import {
-  getMeetingCard,
+  getButton,
+  getInput,
   getRadio,
-  submitBooking,
-} from '../support/bookings.ts';
+  openTab,
+  signIn,
+} from '../support/actions.ts';
+import { getMeetingCard, submitBooking } from '../support/bookings.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('suggests the earliest time, smallest sufficient room first', async ({

@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getText,
   getToast,
   openTab,
@@ -8,7 +9,7 @@ import {
   signIn,
 } from '../support/actions.ts';
 import { TODAY } from '../support/ApiClient.ts';
-import { getRadio, getSlots, listOwnBookings } from '../support/bookings.ts';
+import { getSlots, listOwnBookings } from '../support/bookings.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { selectLanguage } from '../support/languages.ts';
 

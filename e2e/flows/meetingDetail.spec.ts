@@ -1,5 +1,6 @@
 import {
   getButton,
+  getRadio,
   getSheet,
   getText,
   openTab,
@@ -7,7 +8,6 @@ import {
 } from '../support/actions.ts';
 import {
   getMeetingCard,
-  getRadio,
   getSlots,
   openOwnMeeting,
   openSchedule,

@@ -1,5 +1,5 @@
-import { getButton, signIn } from '../support/actions.ts';
-import { getMeetingCard, getRadio, getSlots } from '../support/bookings.ts';
+import { getButton, getRadio, signIn } from '../support/actions.ts';
+import { getMeetingCard, getSlots } from '../support/bookings.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('opens the schedule from My Meetings', async ({ page, hrApi }) => {

@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getText,
   getToast,
   openTab,
@@ -10,7 +11,6 @@ import { TODAY } from '../support/ApiClient.ts';
 import {
   addGuest,
   addMembers,
-  getRadio,
   getSlots,
   listOwnBookings,
   openSchedule,

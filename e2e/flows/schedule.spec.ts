@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getSheet,
   getText,
   openTab,
@@ -8,7 +9,6 @@ import {
 } from '../support/actions.ts';
 import {
   getMeetingCard,
-  getRadio,
   getSlots,
   openSchedule,
   startBooking,

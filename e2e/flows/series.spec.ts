@@ -1,5 +1,6 @@
 import {
   getButton,
+  getRadio,
   getSheet,
   getText,
   getToast,
@@ -7,7 +8,6 @@ import {
 } from '../support/actions.ts';
 import type { ApiClient } from '../support/ApiClient.ts';
 import {
-  getRadio,
   listOwnBookings,
   openSchedule,
   repeatWeekly,

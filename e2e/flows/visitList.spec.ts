@@ -1,4 +1,10 @@
-import { getButton, getText, openTab, signIn } from '../support/actions.ts';
+import {
+  getButton,
+  getRadio,
+  getText,
+  openTab,
+  signIn,
+} from '../support/actions.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { goOffline } from '../support/network.ts';
 import {
@@ -8,7 +14,6 @@ import {
   fillPicker,
   getVisitRows,
   scrollUntilVisible,
-  selectOption,
 } from '../support/visits.ts';
 
 test.describe("with yesterday's meeting and today's delivery", () => {
@@ -23,7 +28,7 @@ test.describe("with yesterday's meeting and today's delivery", () => {
     await expect(getVisitRows(page)).toHaveCount(2);
 
     await getButton(page, 'Purpose: Any purpose').click();
-    await selectOption(page, 'Delivery');
+    await getRadio(page, 'Delivery').click();
 
     await expect(getVisitRows(page)).toHaveText([/Chen Wei/]);
   });
@@ -45,9 +50,9 @@ test.describe("with yesterday's meeting and today's delivery", () => {
   });
 
   test('clears combined filters that match nothing', async ({ page }) => {
-    await selectOption(page, 'Today');
+    await getRadio(page, 'Today').click();
     await getButton(page, 'Purpose: Any purpose').click();
-    await selectOption(page, 'Meeting');
+    await getRadio(page, 'Meeting').click();
 
     await getButton(page, 'Clear filters').click();
 
@@ -65,7 +70,7 @@ test('matches free-text purposes with the filter Other', async ({
   await openTab(page, 'Visits');
 
   await getButton(page, 'Purpose: Any purpose').click();
-  await selectOption(page, 'Other');
+  await getRadio(page, 'Other').click();
 
   await expect(getVisitRows(page)).toHaveText([/Chen Wei/]);
 });

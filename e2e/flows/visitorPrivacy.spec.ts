@@ -1,21 +1,17 @@
-import { userInfo } from 'node:os';
 import type { Page } from '@playwright/test';
-import pg from 'pg';
 import {
   getButton,
   getText,
   readPhoneStorage,
   signIn,
 } from '../support/actions.ts';
+import { connectToDatabase } from '../support/database.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
   createCourierVisit,
   getDetail,
   openNewestVisitor,
 } from '../support/visits.ts';
-
-// For a URL without a user, pg reads only $USER, whereas the server asks the operating system.
-pg.defaults.user = userInfo().username;
 
 test.describe('Acceptance check 10: Employee restriction', () => {
   test('the app shows nothing of visitors', async ({ page, hrApi }) => {
@@ -49,8 +45,7 @@ test.describe('Acceptance check 10: Employee restriction', () => {
 
   test('PostgreSQL denies the read', async ({ server, hrApi }) => {
     await hrApi.createVisit();
-    const client = new pg.Client(server.databaseUrl);
-    await client.connect();
+    const client = await connectToDatabase(server.databaseUrl);
 
     try {
       await client.query('SET ROLE foyer_employee');

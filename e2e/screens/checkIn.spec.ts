@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import {
   getButton,
   getInput,
+  getRadio,
   getSheet,
   getText,
   getToast,
@@ -11,7 +12,6 @@ import {
   fillCheckInForm,
   getSignaturePad,
   SAMPLE_VISITOR,
-  selectPurpose,
   startCheckIn,
   takeIdPhoto,
 } from '../support/checkIn.ts';
@@ -95,7 +95,7 @@ test('New Check-in with failed reads and a denied camera', async ({
   await expect(getButton(page, /^Couldn't check/)).toBeVisible();
   await inspectScreen('check-in-error');
 
-  await selectPurpose(page, 'Other');
+  await getRadio(page, 'Other').click();
   await inspectScreen('check-in-other-purpose');
 
   await getButton(page, 'Add ID photo (optional)').click();

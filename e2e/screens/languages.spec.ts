@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
-import { getButton, getText, openTab, signIn } from '../support/actions.ts';
-import { getRadio, getSlots } from '../support/bookings.ts';
+import {
+  getButton,
+  getRadio,
+  getText,
+  openTab,
+  signIn,
+} from '../support/actions.ts';
+import { getSlots } from '../support/bookings.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { selectLanguage } from '../support/languages.ts';
 

@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getSheet,
   getText,
   signIn,
@@ -8,7 +9,6 @@ import {
 import {
   addGuest,
   addMembers,
-  getRadio,
   getSlots,
   openSchedule,
   repeatWeekly,

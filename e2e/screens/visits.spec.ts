@@ -1,6 +1,7 @@
 import {
   getButton,
   getInput,
+  getRadio,
   getText,
   openTab,
   signIn,
@@ -17,7 +18,6 @@ import {
   getVisitRows,
   openNewestVisit,
   saveClockOutTime,
-  selectOption,
 } from '../support/visits.ts';
 
 test.describe('in a busy office', () => {
@@ -40,7 +40,7 @@ test.describe('in a busy office', () => {
     await getButton(page, 'Purpose: Any purpose').click();
     await inspectScreen('visits-purpose');
 
-    await selectOption(page, 'Interview');
+    await getRadio(page, 'Interview').click();
     await expect(getButton(page, 'Clear filters')).toBeVisible();
     await inspectScreen('visits-no-match');
   });
@@ -91,11 +91,11 @@ test('Visits without data', async ({ page, inspectScreen }) => {
   await inspectScreen('visits-empty');
 
   await stallRequests(page, '/visits*');
-  await selectOption(page, 'Today');
+  await getRadio(page, 'Today').click();
   await inspectScreen('visits-loading');
 
   await failRequests(page, '/visits*');
-  await selectOption(page, 'Inside');
+  await getRadio(page, 'Inside').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await inspectScreen('visits-error');
 

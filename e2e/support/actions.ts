@@ -9,6 +9,10 @@ export function getButton(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getRadio(scope: Scope, name: string): Locator {
+  return scope.getByRole('radio', { name, exact: true });
+}
+
 export function getInput(scope: Scope, name: string): Locator {
   return scope.getByRole('textbox', { name, exact: true });
 }

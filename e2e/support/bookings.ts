@@ -3,6 +3,7 @@ import type { Schemas } from '../../src/services/api/types.ts';
 import {
   getButton,
   getInput,
+  getRadio,
   getSheet,
   getToast,
   openTab,
@@ -29,10 +30,6 @@ export function getSlots(
 
 export function getMeetingCard(page: Page, title: string): Locator {
   return getButton(page, new RegExp(`^${title}, `));
-}
-
-export function getRadio(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('radio', { name, exact: true });
 }
 
 export async function openOwnMeeting(page: Page, title: string) {

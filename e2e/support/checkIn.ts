@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Schemas } from '../../src/services/api/types.ts';
-import { getButton, getInput, getSheet, signIn } from './actions.ts';
+import { getButton, getInput, getRadio, getSheet, signIn } from './actions.ts';
 import { SAMPLE_PNG, type ApiClient } from './ApiClient.ts';
 
 /** The visitor that `ApiClient.createVisitor` creates by default. */
@@ -76,10 +76,6 @@ export async function selectExistingVisitor(page: Page) {
   await getButton(page, 'Use existing visitor').click();
 }
 
-export function selectPurpose(page: Page, purpose: string): Promise<void> {
-  return page.getByRole('radio', { name: purpose, exact: true }).click();
-}
-
 export async function selectHost(page: Page, hostName: string) {
   await getButton(page, /^Host:/).click();
   await getSheet(page).getByRole('radio', { name: hostName }).click();
@@ -114,7 +110,7 @@ export async function fillCheckInForm(page: Page, fields: VisitorFields = {}) {
   await getInput(page, 'Phone').fill(phone);
   await getInput(page, 'Name').fill(name);
   await getInput(page, 'Company').fill(company);
-  await selectPurpose(page, 'Meeting');
+  await getRadio(page, 'Meeting').click();
   await selectHost(page, 'Daniel Okafor');
   await fillIdentity(page, idNumber);
   await drawSignature(page);

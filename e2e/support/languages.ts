@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './actions.ts';
-import { getRadio } from './bookings.ts';
+import { getButton, getRadio } from './actions.ts';
 
 /** Selects a language from a role's home in English, and ends on Profile. */
 export async function selectLanguage(page: Page, languageName: string) {

@@ -26,10 +26,6 @@ export async function openNewestVisitor(page: Page) {
   await expect(getVisitRows(page).first()).toBeAttached();
 }
 
-export function selectOption(page: Page, name: string): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 /** Sets a date or time field of the open sheet. */
 export async function fillPicker(page: Page, label: string, value: string) {
   await getButton(getSheet(page), new RegExp(`^${label}: `)).click();

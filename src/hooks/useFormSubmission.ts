@@ -1,6 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type {
+  Control,
+  FieldPath,
+  FieldValues,
+  UseFormReturn,
+} from 'react-hook-form';
 import { formatFieldError } from '../i18n/errorMessages';
 import type { ApiError } from '../services/api/apiError';
 import { useWrite } from './useWrite';
@@ -15,12 +20,13 @@ interface SubmissionOptions<Input extends FieldValues, Output, Result> {
   handleError?(error: ApiError): boolean;
 }
 
-export interface FormSubmission {
+export interface FormSubmission<Input extends FieldValues, Output> {
+  /** Lets a child read the form's state without re-rendering the whole form. */
+  control: Control<Input, unknown, Output>;
   submitForm(): void;
   isSubmitting: boolean;
   /** Increases whenever the form or the server rejects the values. */
   rejectionCount: number;
-  isDirty: boolean;
   /** Reports whether a write has succeeded. Unlike state, it is current inside `onSuccess`. */
   getIsSaved(): boolean;
 }
@@ -32,7 +38,7 @@ export function useFormSubmission<Input extends FieldValues, Output, Result>({
   onSuccess,
   successMessage,
   handleError,
-}: SubmissionOptions<Input, Output, Result>): FormSubmission {
+}: SubmissionOptions<Input, Output, Result>): FormSubmission<Input, Output> {
   const [rejectionCount, setRejectionCount] = useState(0);
   const lastAttemptRef = useRef<{
     serializedValues: string;
@@ -91,7 +97,7 @@ export function useFormSubmission<Input extends FieldValues, Output, Result>({
     submitForm,
     isSubmitting: isWriting,
     rejectionCount,
-    isDirty: form.formState.isDirty,
+    control: form.control,
     getIsSaved: () => isSavedRef.current,
   };
 }

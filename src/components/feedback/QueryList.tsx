@@ -1,5 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../themes';
@@ -73,8 +81,23 @@ function List<Data, Item>({
   const [isAtTop, setIsAtTop] = useState(true);
   const requestNextPage = useNextPageRequest(query);
   usePageEviction(query, isAtTop);
+
+  // Anchoring would keep a new first row out of view.
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const getIsAtTop = useEffectEvent(() => isAtTop);
+  useEffect(() => {
+    if (!getIsAtTop()) {
+      return undefined;
+    }
+    const frame = requestAnimationFrame(() =>
+      listRef.current?.scrollToTop({ animated: false }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [data]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}
@@ -94,8 +117,7 @@ function List<Data, Item>({
       }
       contentContainerStyle={[styles.content, useContentPadding()]}
       keyboardShouldPersistTaps="handled"
-      // At the top, a new first row should come into view.
-      maintainVisibleContentPosition={{ disabled: isAtTop || !anchorsScroll }}
+      maintainVisibleContentPosition={{ disabled: !anchorsScroll }}
       // An unpaged list is bounded by its data, and its rows can be costly to mount again.
       maxItemsInRecyclePool={
         query.fetchNextPage ? MAX_POOLED_ROW_COUNT : undefined

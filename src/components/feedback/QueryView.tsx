@@ -87,7 +87,12 @@ function RefetchErrorToast({
       : null;
   useEffect(() => {
     return message
-      ? showToast({ kind: 'error', message, onRetry: refetch })
+      ? showToast({
+          kind: 'error',
+          message,
+          onRetry: refetch,
+          isLowPriority: true,
+        })
       : undefined;
   }, [message, refetch, showToast]);
   return null;

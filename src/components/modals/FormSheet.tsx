@@ -1,26 +1,34 @@
 import { useState } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { Button } from '../buttons/Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
 
-interface FormSheetProps extends Omit<SheetProps, 'hasList'> {
-  submission: Pick<FormSubmission, 'submitForm' | 'isSubmitting' | 'isDirty'>;
+interface FormSheetProps<Input extends FieldValues, Output> extends Omit<
+  SheetProps,
+  'hasList'
+> {
+  submission: Pick<
+    FormSubmission<Input, Output>,
+    'submitForm' | 'isSubmitting' | 'control'
+  >;
   submitLabel?: string;
   /** False for a form that only changes local state. */
   requiresConnection?: boolean;
 }
 
 /** A sheet with a short form. Closing it with unsaved changes asks first. */
-export function FormSheet({
+export function FormSheet<Input extends FieldValues, Output>({
   submission,
   submitLabel,
   requiresConnection = true,
   footer,
   onClose,
   ...sheetProps
-}: FormSheetProps) {
+}: FormSheetProps<Input, Output>) {
+  const { isDirty } = useFormState({ control: submission.control });
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const prompt = useDiscardPrompt({
@@ -29,7 +37,7 @@ export function FormSheet({
   });
 
   const requestClose = () => {
-    if (!submission.isDirty) {
+    if (!isDirty) {
       onClose();
     } else if (!submission.isSubmitting) {
       setIsConfirmingDiscard(true);

@@ -15,8 +15,8 @@ const SPREADSHEET_TYPES = [types.csv, types.plainText, types.xls, types.xlsx];
 export const documentPicker: DocumentPicker = {
   async pickSpreadsheet() {
     try {
-      const [document] = await pick({ type: SPREADSHEET_TYPES.flat() });
-      return await copyDocument(document);
+      const [pickedFile] = await pick({ type: SPREADSHEET_TYPES.flat() });
+      return await copyDocument(pickedFile);
     } catch (error) {
       if (
         isErrorWithCode(error) &&
@@ -30,20 +30,20 @@ export const documentPicker: DocumentPicker = {
 };
 
 async function copyDocument(
-  document: DocumentPickerResponse,
+  pickedFile: DocumentPickerResponse,
 ): Promise<LocalFile> {
-  const name = document.name ?? 'spreadsheet';
+  const name = pickedFile.name ?? 'spreadsheet';
   const [copy] = await keepLocalCopy({
-    files: [{ uri: document.uri, fileName: name }],
+    files: [{ uri: pickedFile.uri, fileName: name }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-    throw new Error(`copying ${document.uri} failed: ${copy.copyError}`);
+    throw new Error(`copying ${pickedFile.uri} failed: ${copy.copyError}`);
   }
   return moveToTemporaryDirectory({
     uri: copy.localUri,
     name,
     // Android refuses to upload a file part without a content type.
-    type: document.type ?? 'application/octet-stream',
+    type: pickedFile.type ?? 'application/octet-stream',
   });
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import {
   Button,
   DoorwayIllustration,
@@ -15,7 +16,7 @@ interface AuthFormProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   submitLabel: string;
-  submission: FormSubmission;
+  submission: Omit<FormSubmission<FieldValues, unknown>, 'control'>;
 }
 
 /** The screen of one step toward a new password. Unlike FormScreen, it can be left without a prompt. */

@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { limits } from '../../services/api/limits.gen';
 
 /** Returns the FormTextField props of a new password that is its form's last field. */
-export function useNewPasswordProps(submission: FormSubmission) {
+export function useNewPasswordProps(submission: { submitForm(): void }) {
   const { t } = useTranslation();
   return {
     kind: 'newPassword',

@@ -6,6 +6,7 @@ import { useFormatters, useNow } from '../../hooks/useOfficeTime';
 import type { ExpectedGuest } from '../../services/api/types';
 import { arePropsEqual } from '../../utils/equality';
 import { joinDetails } from '../../utils/text';
+import { formatVisitorName } from '../../utils/visitorName';
 import { hasMeetingEnded } from './expectedGuests';
 
 function ExpectedGuestCard({ guest }: { guest: ExpectedGuest }) {
@@ -17,7 +18,7 @@ function ExpectedGuestCard({ guest }: { guest: ExpectedGuest }) {
     <TimeCard
       time={formatMinute(guest.startMin)}
       timeDetail={formatMinute(guest.endMin)}
-      title={guest.name || t('common.anonymizedVisitor')}
+      title={formatVisitorName(guest.name)}
       subtitle={joinDetails(
         guest.roomName,
         t('visits.row.host', { name: guest.host.displayName }),

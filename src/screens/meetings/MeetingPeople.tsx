@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, PersonRow, SectionHeader } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Booking } from '../../services/api/types';
-import { getGuestName } from '../../utils/guestName';
+import { formatVisitorName } from '../../utils/visitorName';
 import { joinDetails } from '../../utils/text';
 
 export const MeetingPeople = memo(function MeetingPeopleContent({
@@ -40,7 +40,7 @@ export const MeetingPeople = memo(function MeetingPeopleContent({
         {booking.guests.map(guest => (
           <PersonRow
             key={guest.id}
-            name={getGuestName(guest)}
+            name={formatVisitorName(guest.name)}
             detail={joinDetails(
               guest.company,
               guest.arrivedAt &&

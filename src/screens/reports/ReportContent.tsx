@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, ListCard } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
@@ -17,7 +18,9 @@ export function hasBookedTime(report: Report): boolean {
   return report.rooms.some(room => room.bookedMinutes > 0);
 }
 
-export function ReportContent({ report }: { report: Report }) {
+export const ReportContent = memo(ReportCards);
+
+function ReportCards({ report }: { report: Report }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Reports'>['navigation']>();
   const { formatDuration, formatNumber } = useFormatters();

@@ -3,7 +3,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import {
   Button,
   Card,
@@ -18,16 +17,12 @@ import { useFormatters, useNow } from '../../hooks/useOfficeTime';
 import { markSafe, undoMark } from '../../redux/rollCallSlice';
 import { useAppDispatch } from '../../redux/typedHooks';
 import { spacing } from '../../themes';
+import { arePropsEqual } from '../../utils/equality';
 import { joinDetails } from '../../utils/text';
-import { formatPartyName } from './formatPartyName';
+import { formatPartyName } from '../../utils/visitorName';
 import type { Party } from './rollCallGroups';
 
-export const PartyRow = memo(
-  PartyCard,
-  (previous, next) =>
-    previous.markedAtMs === next.markedAtMs &&
-    shallowEqual(previous.entry, next.entry),
-);
+export const PartyRow = memo(PartyCard, arePropsEqual);
 
 function PartyCard({ entry, markedAtMs }: Party) {
   const { t } = useTranslation();

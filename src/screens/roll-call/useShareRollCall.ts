@@ -3,7 +3,7 @@ import { useToast } from '../../components';
 import { useFormatters, useNow } from '../../hooks/useOfficeTime';
 import { usePlatform } from '../../platform/PlatformContext';
 import { joinDetails } from '../../utils/text';
-import { formatPartyName } from './formatPartyName';
+import { formatPartyName } from '../../utils/visitorName';
 import {
   countPeople,
   getHeadcount,

@@ -14,7 +14,7 @@ export function ChipScroller(props: ChoiceProps<number>) {
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
-        <ChipGroup {...props} />
+        <ChipGroup wrap={false} {...props} />
       </ScrollView>
     </Field>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { TimeCard } from '../../components';
 import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Visit } from '../../services/api/types';
@@ -15,6 +15,10 @@ function VisitHistoryCard({ visit }: { visit: Visit }) {
   const timeRange = clockOutText
     ? `${clockInText} – ${clockOutText}`
     : clockInText;
+  const openVisit = useCallback(
+    () => navigation.navigate('VisitDetail', { visitId: visit.id }),
+    [navigation, visit.id],
+  );
   return (
     <TimeCard
       time={formatDatePattern(visit.dayKey, 'D')}
@@ -22,7 +26,7 @@ function VisitHistoryCard({ visit }: { visit: Visit }) {
       title={purposeText}
       subtitle={joinDetails(timeRange, visit.hostName)}
       status={badge}
-      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      onPress={openVisit}
     />
   );
 }

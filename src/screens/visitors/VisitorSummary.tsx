@@ -4,6 +4,7 @@ import { Avatar, Column, SectionHeader } from '../../components';
 import { IllustratedHeading } from '../../components/headers/IllustratedHeading';
 import type { Visitor } from '../../services/api/types';
 import { spacing } from '../../themes';
+import { formatVisitorName } from '../../utils/visitorName';
 import { ImageThumbnails } from '../visits/ImageThumbnails';
 import { AnonymizeButton } from './AnonymizeButton';
 import { VisitorDetails } from './VisitorDetails';
@@ -14,7 +15,7 @@ export function VisitorSummary({ visitor }: { visitor: Visitor }) {
   return (
     <Column gap="sm" style={styles.summary}>
       <IllustratedHeading
-        title={visitor.name || t('common.anonymizedVisitor')}
+        title={formatVisitorName(visitor.name)}
         subtitle={visitor.company}
       >
         <Avatar name={visitor.name} size={84} />

@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useOfficeTime';
 import type { Visit } from '../../services/api/types';
 import { arePropsEqual } from '../../utils/equality';
 import { joinDetails } from '../../utils/text';
+import { formatPartyName } from '../../utils/visitorName';
 import { EMPTY_TIME, useVisitSummary } from './useVisitSummary';
 
 function VisitCard({ visit }: { visit: Visit }) {
@@ -13,8 +14,6 @@ function VisitCard({ visit }: { visit: Visit }) {
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
   const summary = useVisitSummary(visit);
-  const name = visit.visitorName || t('common.anonymizedVisitor');
-  const companionCount = visit.partySize - 1;
   const openVisit = useCallback(
     () => navigation.navigate('VisitDetail', { visitId: visit.id }),
     [navigation, visit.id],
@@ -27,11 +26,7 @@ function VisitCard({ visit }: { visit: Visit }) {
           ? formatDuration(truncateToLargestUnit(summary.durationMinutes))
           : (summary.clockOutText ?? EMPTY_TIME)
       }
-      title={
-        companionCount > 0
-          ? t('visits.row.nameWithParty', { name, companionCount })
-          : name
-      }
+      title={formatPartyName(visit)}
       subtitle={joinDetails(
         visit.visitorCompany || summary.purposeText,
         t('visits.row.host', { name: visit.hostName }),

@@ -3,10 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  useFormSubmission,
-  type FormSubmission,
-} from '../../../hooks/useFormSubmission';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useWrite } from '../../../hooks/useWrite';
 import {
   useCreateRoomMutation,
@@ -76,7 +73,7 @@ export function useRoomForm(room: Room | undefined) {
     )();
   }
 
-  const submission: FormSubmission = {
+  const submission = {
     ...save,
     submitForm,
     isSubmitting: impactCheck.isWriting || save.isSubmitting,

@@ -32,13 +32,13 @@ export function EditBookingScreen({
     onSuccess: () => navigation.goBack(),
     successMessage: t('rooms.form.saved'),
   });
-  const isDirty = submission.isDirty || moveTarget !== undefined;
 
   return (
     <FormScreen
       title={t(moveTarget ? 'meetings.move.title' : 'meetings.detail.edit')}
       submitLabel={t('rooms.form.save')}
-      submission={{ ...submission, isDirty }}
+      submission={submission}
+      startsDirty={moveTarget !== undefined}
       showsTimeZone
     >
       {booking.seriesId ? (

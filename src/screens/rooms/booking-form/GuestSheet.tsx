@@ -50,7 +50,7 @@ export function GuestSheet({ guest, onSave, onClose }: GuestSheetProps) {
       submission={{
         submitForm,
         isSubmitting: false,
-        isDirty: form.formState.isDirty,
+        control: form.control,
       }}
       requiresConnection={false}
       onClose={onClose}

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconButton, PersonRow } from '../../../components';
 import type { Person } from '../../../services/api/types';
 import { createThemedStyles, spacing } from '../../../themes';
-import { getGuestName, isGuestAnonymized } from '../../../utils/guestName';
+import {
+  formatVisitorName,
+  isAnonymizedName,
+} from '../../../utils/visitorName';
 import { joinDetails } from '../../../utils/text';
 import type { Invitees } from './bookingValues';
 
@@ -41,10 +44,10 @@ export function InviteeList({
       {guests.map((guest, index) => (
         <InviteeRow
           key={index}
-          name={getGuestName(guest)}
+          name={formatVisitorName(guest.name)}
           detail={joinDetails(t('meetings.people.guest'), guest.company)}
           onEdit={
-            isGuestAnonymized(guest) ? undefined : () => onEditGuest(index)
+            isAnonymizedName(guest.name) ? undefined : () => onEditGuest(index)
           }
           onRemove={() => onRemoveGuest(index)}
         />

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import {
   Button,
   Column,
@@ -86,7 +87,10 @@ export function InviteesField({ form, rooms, booking }: BookingFieldProps) {
             invitees={field.value}
             isInvalid={error !== undefined}
             onRemoveMember={toggleMember}
-            onEditGuest={setEditedGuestIndex}
+            onEditGuest={index => {
+              Keyboard.dismiss();
+              setEditedGuestIndex(index);
+            }}
             onRemoveGuest={index => replaceGuest(index, [])}
           />
         ) : null}

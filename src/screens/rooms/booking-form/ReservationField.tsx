@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Field } from '../../../components';
 import { useFormatters } from '../../../hooks/useOfficeTime';
 import { areValuesEqual } from '../../../utils/equality';
@@ -39,6 +40,11 @@ export function ReservationField({ form, rooms, booking }: BookingFieldProps) {
     form.trigger('invitees');
   };
 
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  };
+
   const movedFromHint =
     booking && !areValuesEqual(getReservation(booking), reservation)
       ? t('rooms.form.movedFrom', {
@@ -59,7 +65,7 @@ export function ReservationField({ form, rooms, booking }: BookingFieldProps) {
           reservation={reservation}
           capacity={rooms.find(({ id }) => id === reservation.roomId)?.capacity}
           isRejected={error !== undefined}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={openPicker}
         />
       </Field>
       {error ? (
@@ -68,7 +74,7 @@ export function ReservationField({ form, rooms, booking }: BookingFieldProps) {
           schedules={schedules}
           rejected={reservation}
           onSelect={changeReservation}
-          onShowAll={() => setIsPickerOpen(true)}
+          onShowAll={openPicker}
         />
       ) : (
         <ChipScroller

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../../services/api/types';
 import { areValuesEqual } from '../../../utils/equality';
-import { getGuestName } from '../../../utils/guestName';
+import { formatVisitorName } from '../../../utils/visitorName';
 import type { BookingValues } from './bookingValues';
 
 export function buildBookingRequest(
@@ -15,7 +15,7 @@ export function buildBookingRequest(
     guests: guests.map(guest => ({
       id: guest.id,
       // The server requires a name, and ignores that of an anonymized guest.
-      name: getGuestName(guest),
+      name: formatVisitorName(guest.name),
       company: guest.company,
       email: guest.email,
       phone: guest.phone,

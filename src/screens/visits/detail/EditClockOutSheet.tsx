@@ -58,7 +58,7 @@ export function EditClockOutSheet({ visit, onClose }: EditClockOutSheetProps) {
   const selection = field.value;
   const clockIn = getOfficeTime(visit.clockIn, timeZone);
   // Saving the stored time again would drop its seconds and add an audit line.
-  const isUnchanged = visit.clockOut !== undefined && !submission.isDirty;
+  const isUnchanged = !form.formState.isDirty && visit.clockOut !== undefined;
 
   return (
     <FormSheet

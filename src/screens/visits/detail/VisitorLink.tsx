@@ -13,12 +13,13 @@ import {
 import type { Visitor } from '../../../services/api/types';
 import { spacing } from '../../../themes';
 import { joinDetails } from '../../../utils/text';
+import { formatVisitorName } from '../../../utils/visitorName';
 
 /** The heading of Visit Detail, which opens the visitor's profile. */
 export function VisitorLink({ visitor }: { visitor: Visitor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = visitor.name || t('common.anonymizedVisitor');
+  const name = formatVisitorName(visitor.name);
   const details = joinDetails(
     visitor.company,
     t('visitors.visitCount', { count: visitor.visitCount }),
