@@ -28,7 +28,10 @@ export async function openNewestVisitor(page: Page) {
 
 /** Sets a date or time field of the open sheet. */
 export async function fillPicker(page: Page, label: string, value: string) {
-  await getButton(getSheet(page), new RegExp(`^${label}: `)).click();
+  const field = getButton(getSheet(page), new RegExp(`^${label}: `));
+  if ((await field.getAttribute('aria-expanded')) !== 'true') {
+    await field.click();
+  }
   await getSheet(page).getByLabel(label, { exact: true }).fill(value);
 }
 
