@@ -14,6 +14,7 @@ export default defineConfig<ProjectOptions>({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../build/test-results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -122,6 +122,24 @@ test.describe('anonymization', () => {
       .not.toMatch(/Meera|Northwind|7700 900123|step-free/);
   });
 
+  test("removes the details from another HR phone's storage", async ({
+    page,
+    openSecondPhone,
+  }) => {
+    const otherPhone = await openSecondPhone('hr');
+    await openNewestVisitor(otherPhone);
+    await expect
+      .poll(() => readPhoneStorage(otherPhone))
+      .toContain('listVisitorVisits');
+    await otherPhone.reload();
+
+    await anonymizeVisitor(page);
+
+    await expect
+      .poll(() => readPhoneStorage(otherPhone))
+      .not.toContain('Meera');
+  });
+
   test('stores the roll call again afterwards', async ({ page }) => {
     await anonymizeVisitor(page);
 

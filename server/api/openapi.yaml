@@ -1388,13 +1388,16 @@ components:
     # Visitors and visits
     Dashboard:
       type: object
-      required: [totalVisits, todayVisitCount, insideNow, missedClockOutCount, todayMeetingCount, recentVisits]
+      required: [totalVisits, todayVisitCount, insideNow, missedClockOutCount, todayMeetingCount, anonymizedVisitorCount, recentVisits]
       properties:
         totalVisits: { type: integer }
         todayVisitCount: { type: integer }
         insideNow: { type: integer }
         missedClockOutCount: { type: integer }
         todayMeetingCount: { type: integer }
+        anonymizedVisitorCount:
+          type: integer
+          description: When it rises, a client must drop the visitor data that it has cached.
         recentVisits:
           type: array
           items: { $ref: '#/components/schemas/Visit' }

@@ -8,7 +8,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { MeetingsScreen } from '../screens/meetings/MeetingsScreen';
 import { ScheduleScreen } from '../screens/rooms/ScheduleScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
-import { useGetRollCallQuery } from '../services/api/visitsApi';
+import { visitsApi } from '../services/api/visitsApi';
 import { CurvedTabBar } from './CurvedTabBar';
 import type { TabParams } from './types';
 
@@ -40,10 +40,7 @@ function renderEmployeeTabBar(props: BottomTabBarProps) {
 
 export function HrTabs() {
   // Keeps the evacuation list current and stored, whether or not Roll call was ever opened.
-  // Selecting `hasEntry` re-renders after a cache reset, which subscribes again.
-  useGetRollCallQuery(undefined, {
-    selectFromResult: ({ requestId }) => ({ hasEntry: Boolean(requestId) }),
-  });
+  visitsApi.endpoints.getRollCall.useQuerySubscription();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderHrTabBar}>
       <Tab.Screen name="Home" component={DashboardScreen} />

@@ -1,4 +1,4 @@
-import type { Middleware } from '@reduxjs/toolkit';
+import { createAction, type Middleware } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { api } from '../services/api/api';
 
@@ -57,6 +57,25 @@ export const retainOfflineEntries: Middleware<object, { api: ApiState }> =
       );
     return isOfflineRemoval ? action : next(action);
   };
+
+/** Removes an entry that `retainOfflineEntries` would keep. */
+export const evictOfflineEntry = createAction<string>(
+  'offlineCache/evictOfflineEntry',
+);
+
+/** The API slice's reducer, extended by `evictOfflineEntry`. */
+export const apiReducer: typeof api.reducer = (state, action) => {
+  if (
+    state &&
+    evictOfflineEntry.match(action) &&
+    isOfflineEntry(state.queries[action.payload])
+  ) {
+    const queries = { ...state.queries };
+    delete queries[action.payload];
+    return { ...state, queries };
+  }
+  return api.reducer(state, action);
+};
 
 /** Returns the part of the API state to store: the newest offline entries that fit the size limit. */
 export function buildOfflineCache({ queries }: ApiState) {

@@ -1,13 +1,13 @@
 import { combineSlices } from '@reduxjs/toolkit';
-import { api } from '../services/api/api';
 import { clockSlice } from './clockSlice';
 import { connectionSlice } from './connectionSlice';
+import { apiReducer } from './offlineCache';
 import { rollCallSlice } from './rollCallSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
 export const rootReducer = combineSlices(
-  api,
+  { api: apiReducer },
   clockSlice,
   connectionSlice,
   rollCallSlice,

@@ -5,6 +5,7 @@ import { api } from '../services/api/api';
 import { addConnectionListeners } from './connectionListeners';
 import { retainOfflineEntries } from './offlineCache';
 import { createPersistConfig } from './persistence';
+import { addPrivacyListeners } from './privacyListeners';
 import { rootReducer } from './rootReducer';
 import { addSessionListeners } from './sessionListeners';
 import type { AppDispatch, RootState } from './types';
@@ -18,6 +19,7 @@ export function createAppStore(platform: Platform) {
   });
   addSessionListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
+  addPrivacyListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(

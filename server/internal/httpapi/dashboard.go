@@ -15,12 +15,13 @@ func (s *Server) GetDashboard(ctx context.Context, _ api.GetDashboardRequestObje
 	}
 	meetingCount, err := s.Bookings.CountTodayMeetings(ctx)
 	return api.GetDashboard200JSONResponse{
-		TotalVisits:         dashboard.TotalVisits,
-		TodayVisitCount:     dashboard.TodayVisitCount,
-		InsideNow:           dashboard.InsideNow,
-		MissedClockOutCount: dashboard.MissedClockOutCount,
-		TodayMeetingCount:   meetingCount,
-		RecentVisits:        convertItems(dashboard.RecentVisits, s.toVisitJSON),
+		TotalVisits:            dashboard.TotalVisits,
+		TodayVisitCount:        dashboard.TodayVisitCount,
+		InsideNow:              dashboard.InsideNow,
+		MissedClockOutCount:    dashboard.MissedClockOutCount,
+		TodayMeetingCount:      meetingCount,
+		AnonymizedVisitorCount: dashboard.AnonymizedVisitorCount,
+		RecentVisits:           convertItems(dashboard.RecentVisits, s.toVisitJSON),
 	}, err
 }
 

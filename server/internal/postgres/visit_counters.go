@@ -28,7 +28,8 @@ func (r VisitRepository) GetCounts(ctx context.Context, today officetime.Date, m
 		return db.Raw(`
 			SELECT total_visits, inside_now,
 				COALESCE((SELECT visit_count FROM daily_visit_counts WHERE day_key = ?), 0) AS today_visit_count,
-				(SELECT count(*) FROM visits WHERE status = 'inside' AND clock_in < ?) AS missed_clock_out_count
+				(SELECT count(*) FROM visits WHERE status = 'inside' AND clock_in < ?) AS missed_clock_out_count,
+				(SELECT count(*) FROM visitors WHERE anonymized_at IS NOT NULL) AS anonymized_visitor_count
 			FROM visit_totals`, today, missedBefore).Take(&counts).Error
 	})
 	return counts, err

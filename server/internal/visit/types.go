@@ -120,10 +120,11 @@ type Notice struct {
 
 // Counts are the dashboard's figures.
 type Counts struct {
-	TotalVisits         int
-	InsideNow           int
-	TodayVisitCount     int
-	MissedClockOutCount int
+	TotalVisits            int
+	InsideNow              int
+	TodayVisitCount        int
+	MissedClockOutCount    int
+	AnonymizedVisitorCount int
 }
 
 // RollCallEntry is a visit that is inside, with the visitor's phone number.

@@ -123,3 +123,12 @@ func TestAnonymize_RepeatKeepsFirstAuthor(t *testing.T) {
 
 	assert.Equal(t, first, anonymizeVisitor(office.CreateUser("Mei Tan", account.RoleHR), first.ID))
 }
+
+func TestAnonymize_RaisesDashboardCount(t *testing.T) {
+	office := startOffice(t)
+	visit := checkInNewVisitor(office, "Ada Byron", nil)
+
+	anonymizeVisitor(office.HR, visit.VisitorID)
+
+	assert.Equal(t, 1, getDashboard(office).AnonymizedVisitorCount)
+}

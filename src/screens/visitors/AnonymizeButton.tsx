@@ -4,23 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice } from '../../components';
 import { useWrite } from '../../hooks/useWrite';
-import { useAppDispatch } from '../../redux/typedHooks';
-import { api } from '../../services/api/api';
 import type { Visitor } from '../../services/api/types';
 import { useAnonymizeVisitorMutation } from '../../services/api/visitorsApi';
 
 export function AnonymizeButton({ visitor }: { visitor: Visitor }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [anonymizeVisitor] = useAnonymizeVisitorMutation();
   const closeSheet = () => setIsConfirming(false);
   const { runWrite, isWriting } = useWrite({
-    write: async () => {
-      await anonymizeVisitor(visitor.id).unwrap();
-      // Invalidation refetches only mounted queries; the offline cache would keep the visitor's details.
-      dispatch(api.util.resetApiState());
-    },
+    write: () => anonymizeVisitor(visitor.id).unwrap(),
     successMessage: t('visitors.anonymize.success'),
     onSuccess: closeSheet,
   });

@@ -71,10 +71,11 @@ func (s *store) GetCounts(_ context.Context, today officetime.Date, missedBefore
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return visit.Counts{
-		TotalVisits:         len(s.visits.rows),
-		InsideNow:           len(s.filterVisits(visit.Query{InsideOnly: true})),
-		TodayVisitCount:     s.visits.countRows(func(row visit.Visit) bool { return row.DayKey == today }),
-		MissedClockOutCount: len(s.filterVisits(visit.Query{InsideOnly: true, ClockInBefore: missedBefore})),
+		TotalVisits:            len(s.visits.rows),
+		InsideNow:              len(s.filterVisits(visit.Query{InsideOnly: true})),
+		TodayVisitCount:        s.visits.countRows(func(row visit.Visit) bool { return row.DayKey == today }),
+		MissedClockOutCount:    len(s.filterVisits(visit.Query{InsideOnly: true, ClockInBefore: missedBefore})),
+		AnonymizedVisitorCount: s.visitors.countRows(func(row visit.Visitor) bool { return row.AnonymizedAt != nil }),
 	}, nil
 }
 
