@@ -25,12 +25,10 @@ const config = {
     isVisible && props.toast ? <ToastMessage {...props.toast} /> : null,
 };
 
-/** Draws toasts below the header. The app has one host, and each sheet another, because a modal covers the app's. */
+/** Draws toasts. The app has one host, and each sheet another, because a modal covers the app's. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return (
-    <Toast type="message" config={config} topOffset={top + sizes.header} />
-  );
+  return <Toast type="message" config={config} topOffset={top + spacing.sm} />;
 }
 
 function ToastMessage({ kind, message, onRetry }: ToastContent) {
@@ -41,7 +39,11 @@ function ToastMessage({ kind, message, onRetry }: ToastContent) {
     onRetry?.();
   };
   return (
-    <Row role="status" style={styles.toast}>
+    // A short success toast covers only the title. A wider one would cover the back button.
+    <Row
+      role="status"
+      style={[styles.toast, kind !== 'success' && styles.belowHeader]}
+    >
       <Icon {...ICONS[kind]} />
       <Text variant="label" style={styles.message}>
         {message}
@@ -61,5 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
+  belowHeader: { marginTop: sizes.header - spacing.sm },
   message: { paddingVertical: spacing.md },
 }));

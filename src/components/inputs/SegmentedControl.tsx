@@ -45,7 +45,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
