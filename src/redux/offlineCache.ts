@@ -5,14 +5,13 @@ import { api } from '../services/api/api';
 export type ApiState = ReturnType<typeof api.reducer>;
 type QueryEntry = NonNullable<ApiState['queries'][string]>;
 
-/** An evacuation list is stored whatever its size and age. */
-const ROLL_CALL_ENDPOINT = 'getRollCall';
+/** Stored whatever their size and age: the evacuation list, and the count that reveals an anonymization. */
+const ESSENTIAL_ENDPOINTS = ['getRollCall', 'getDashboard'];
 
 /** The queries that can be read offline. Images, searches and mutations are never stored. */
 const OFFLINE_ENDPOINTS = [
-  ROLL_CALL_ENDPOINT,
+  ...ESSENTIAL_ENDPOINTS,
   'getBooking',
-  'getDashboard',
   'getReport',
   'getSchedule',
   'getVisit',
@@ -99,10 +98,7 @@ export function buildOfflineCache({ queries }: ApiState) {
       data: keepFirstPage(entry.data),
     };
     const characterCount = JSON.stringify(storedEntry).length;
-    if (
-      characterCount <= remainingCharacters ||
-      entry.endpointName === ROLL_CALL_ENDPOINT
-    ) {
+    if (characterCount <= remainingCharacters || isEssentialEntry(entry)) {
       storedQueries[cacheKey] = storedEntry;
       remainingCharacters -= characterCount;
     }
@@ -110,8 +106,12 @@ export function buildOfflineCache({ queries }: ApiState) {
   return { queries: storedQueries };
 }
 
+function isEssentialEntry(entry: QueryEntry): boolean {
+  return ESSENTIAL_ENDPOINTS.includes(entry.endpointName ?? '');
+}
+
 function getAgeMs(entry: QueryEntry): number {
-  return entry.endpointName === ROLL_CALL_ENDPOINT
+  return isEssentialEntry(entry)
     ? -Infinity
     : Date.now() - (entry.fulfilledTimeStamp ?? 0);
 }

@@ -1,13 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RollCallEntry } from '../services/api/types';
 import { clearOfficeData } from './sessionSlice';
 
 // Marks from a roll call that nobody ended must not count in the next evacuation.
 const MARK_LIFETIME_MS = 12 * 60 * 60 * 1000;
 
-/** Holds its entry, so that a visitor who is found and then clocked out stays in the result. */
+/** Holds no personal data, so an anonymization leaves nothing behind in it. */
 export interface SafeMark {
-  entry: RollCallEntry;
+  visitId: string;
   markedAtMs: number;
 }
 
@@ -26,14 +25,12 @@ export const rollCallSlice = createSlice({
   reducers: {
     markSafe: (state, { payload: mark }: PayloadAction<SafeMark>) => {
       const otherMarks = state.marks.filter(
-        ({ entry }) => entry.visitId !== mark.entry.visitId,
+        ({ visitId }) => visitId !== mark.visitId,
       );
       state.marks = [...filterCurrentMarks(otherMarks, mark.markedAtMs), mark];
     },
     undoMark: (state, { payload: visitId }: PayloadAction<string>) => {
-      state.marks = state.marks.filter(
-        ({ entry }) => entry.visitId !== visitId,
-      );
+      state.marks = state.marks.filter(mark => mark.visitId !== visitId);
     },
     endRollCall: () => initialState,
   },

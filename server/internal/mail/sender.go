@@ -67,8 +67,8 @@ func listSecurityOptions(server *url.URL) []gomail.Option {
 	return []gomail.Option{encryption, gomail.WithSMTPAuth(authentication), gomail.WithUsername(server.User.Username()), gomail.WithPassword(password)}
 }
 
-// send returns errRejected if a retry cannot succeed.
-func (s *Sender) send(ctx context.Context, email email) error {
+// sendEmail returns errRejected if a retry cannot succeed.
+func (s *Sender) sendEmail(ctx context.Context, email email) error {
 	message, err := email.buildMessage(s.from)
 	if err != nil {
 		return err

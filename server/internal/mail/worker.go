@@ -43,7 +43,7 @@ func (s *Service) sendDelivery(ctx context.Context, delivery Delivery) error {
 	// A shutdown between sending and recording would send the email again.
 	recordCtx := context.WithoutCancel(ctx)
 	for _, email := range emails {
-		err := s.Sender.send(ctx, email)
+		err := s.Sender.sendEmail(ctx, email)
 		if errors.Is(err, errRejected) {
 			s.Logger.Error("mail dropped", "kind", delivery.Kind, "personId", delivery.PersonID, "error", err)
 			continue

@@ -12,7 +12,7 @@ export interface ListQueryResult<Data> extends QueryResult<Data> {
   refetch(options?: { refetchCachedPages: boolean }): unknown;
 }
 
-/** Returns a function that loads the next page, waiting first for a refetch in progress, which would swallow the request. */
+/** Returns a function that loads the next page, waiting first for a refetch in progress, which would discard the request. */
 export function useNextPageRequest({
   isFetching,
   hasNextPage,

@@ -62,7 +62,12 @@ function PartyCard({ entry, markedAtMs }: Party) {
             label={t('rollCall.markSafe')}
             accessibilityLabel={t('rollCall.markNameSafe', { name })}
             onPress={() =>
-              dispatch(markSafe({ entry, markedAtMs: now.timestampMs }))
+              dispatch(
+                markSafe({
+                  visitId: entry.visitId,
+                  markedAtMs: now.timestampMs,
+                }),
+              )
             }
           />
         </Row>

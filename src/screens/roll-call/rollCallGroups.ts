@@ -9,8 +9,11 @@ export const GROUP_NAMES = ['notFound', 'mayHaveLeft', 'safe'] as const;
 
 export type GroupName = (typeof GROUP_NAMES)[number];
 
-/** `markedAtMs` is set for a party that is safe. */
-export type Party = Pick<SafeMark, 'entry'> & Partial<SafeMark>;
+export interface Party {
+  entry: RollCallEntry;
+  /** Set for a party that is safe. */
+  markedAtMs?: number;
+}
 
 export type RollCallGroups = Record<GroupName, Party[]>;
 
@@ -19,7 +22,15 @@ export function groupParties(
   marks: SafeMark[],
   now: OfficeTime,
 ): RollCallGroups {
-  const safe = filterCurrentMarks(marks, now.timestampMs);
+  const entriesByVisitId = new Map(
+    entries.map(entry => [entry.visitId, entry]),
+  );
+  const safe = filterCurrentMarks(marks, now.timestampMs).flatMap(
+    ({ visitId, markedAtMs }) => {
+      const entry = entriesByVisitId.get(visitId);
+      return entry ? [{ entry, markedAtMs }] : [];
+    },
+  );
   const safeVisitIds = new Set(safe.map(({ entry }) => entry.visitId));
   const unmarked = entries
     .filter(entry => !safeVisitIds.has(entry.visitId))
