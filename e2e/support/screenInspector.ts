@@ -54,6 +54,7 @@ export async function createScreenInspector(
       );
     }
     await emulateDevice(DEVICES.phone);
+    await waitForRendering(page);
   }
 
   async function checkAccessibility(description: string) {
